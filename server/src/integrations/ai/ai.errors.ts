@@ -1,0 +1,31 @@
+import { APIConnectionError, APIConnectionTimeoutError, APIError } from 'openai';
+
+type AiFailureReason = 'refusal' | 'unavailable' | 'invalid_response';
+
+const REFUSAL_CODES: unknown[] = ['moderation_blocked', 'content_policy_violation', 'content_filter'];
+
+/** Holds no response body and no `cause`: a service may echo the prompt, and this error is logged. */
+export class AiError extends Error {
+    readonly reason: AiFailureReason;
+
+    constructor(reason: AiFailureReason, message: string) {
+        super(message);
+        this.name = 'AiError';
+        this.reason = reason;
+    }
+}
+
+/** Converts anything thrown while requesting `path` or reading its response. */
+export function convertToAiError(error: unknown, path: string): AiError {
+    if (error instanceof APIConnectionTimeoutError) {
+        return new AiError('unavailable', `${path} did not respond within AI_TIMEOUT_MS`);
+    }
+    if (error instanceof APIConnectionError) {
+        return new AiError('unavailable', `${path} is unreachable`);
+    }
+    if (error instanceof APIError) {
+        const reason = REFUSAL_CODES.includes(error.code) ? 'refusal' : 'unavailable';
+        return new AiError(reason, `${path} responded with status ${String(error.status)}`);
+    }
+    return new AiError('invalid_response', `${path} returned a malformed response body`);
+}
