@@ -1,0 +1,41 @@
+const MAX_PHRASE_WORD_COUNT = 10;
+const MAX_PHRASE_LENGTH = 80;
+
+/** Matches "Please write a story about", "Leo is afraid of" and similar words before the subject. */
+const REQUEST_PREFIX_PATTERN =
+    /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|(?:afraid|scared) of|struggles with|(?:is|are|am)(?= \w+ing\b))\s+/i;
+
+export function capitalizeSentences(text: string): string {
+    return text.replace(/(?<=^|[.!?] )\p{Ll}/gu, (letter) => letter.toUpperCase());
+}
+
+/** Shortens the creator's `text` to a first-person phrase that fits inside a sentence. */
+export function convertToPhrase(text: string, properNames: string[]): string {
+    const firstSentence = text.split(/[.!?](?:\s|$)|\n/).find((sentence) => sentence.trim()) ?? text;
+    const words = firstSentence.trim().split(/\s+/).slice(0, MAX_PHRASE_WORD_COUNT).join(' ');
+    const phrase = Array.from(words)
+        .slice(0, MAX_PHRASE_LENGTH)
+        .join('')
+        .replace(/\b(?:his|her|their)(?= )/gi, 'my');
+    const startsWithName = properNames.some((name) => phrase.startsWith(name));
+    return startsWithName
+        ? phrase
+        : phrase.replace(/^(?:A\b|\p{Lu}(?=\p{Ll}))/u, (letter) => letter.toLowerCase());
+}
+
+export function extractSubject(request: string, properNames: string[]): string {
+    return convertToPhrase(
+        request.replace(/(?<=\S):\s.*/s, '').replace(REQUEST_PREFIX_PATTERN, ''),
+        properNames,
+    );
+}
+
+/** Returns the steps of a request such as "Feeding the cat: get the bowl, add food, put it down". */
+export function extractListedSteps(request: string, properNames: string[]): string[] {
+    const list = /:\s(.+)/s.exec(request)?.[1] ?? (/\bthen\b/i.test(request) ? request : '');
+    const steps = list
+        .split(/[,;.\n]|\b(?:and )?then\b/i)
+        .map((step) => step.trim().replace(/^(?:and|first|finally|-) /i, ''))
+        .filter((step) => /\p{L}/u.test(step));
+    return steps.length > 1 ? steps.map((step) => convertToPhrase(step, properNames)) : [];
+}
