@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import { completeChat } from './chat/completeChat.js';
 import { applyFault, consumeFault, sendError, type Capability, type Fault } from './faults.js';
-import { STOCK_VOICES } from './speech/voices.js';
 
 const MAX_VOICE_SAMPLE_SECONDS = 30;
 
@@ -99,10 +98,7 @@ export function createFakeAiRouter(state: FakeAiState, { renderImage, renderSpee
         if (await interceptRequest(response, { capability: 'speech', text: input, voice })) {
             return;
         }
-        if (!STOCK_VOICES.has(voice) && !state.clonedVoices.has(voice)) {
-            sendError(response, 400, 'invalid_voice', `Voice ${voice} does not exist.`);
-            return;
-        }
+        // Any voice name is accepted, because the database keeps a cloned voice when this service restarts.
         response.type('audio/wav').send(await renderSpeech(input, voice));
     });
 

@@ -55,7 +55,8 @@ export function createChatContext({
     const helper = [...mentionedItems, ...worldItems].find((item) => item.kind === 'person');
     const place = worldItems.find(
         ({ kind, label, relation }) =>
-            kind === 'place' && containsAnyKeyword(`${label} ${relation ?? ''}`, topic.keywords),
+            kind === 'place' &&
+            containsAnyKeyword(`${label} ${relation ?? ''}`, `${topic.keywords}, ${topic.defaultPlace}`),
     );
     const isChild = profile.age !== null && profile.age <= MAX_CHILD_AGE;
 

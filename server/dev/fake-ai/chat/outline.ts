@@ -92,10 +92,18 @@ function listRoutineEndTemplates({ helper, nextActivity }: Answers): PageTemplat
     return templates;
 }
 
+function addPetToScene(template: PageTemplate, { mentionedItems }: ChatContext): PageTemplate {
+    const pet = mentionedItems.find(({ kind }) => kind === 'pet');
+    return pet && !template.isPersonalCare
+        ? { ...template, scene: `${template.scene}, with ${pet.label}` }
+        : template;
+}
+
 export function buildOutline(context: ChatContext, answers: Answers): Outline {
     const topicTemplates = listTopicTemplates(context);
     const templates = [
-        ...topicTemplates.slice(0, -1),
+        ...topicTemplates.slice(0, 1).map((template) => addPetToScene(template, context)),
+        ...topicTemplates.slice(1, -1),
         ...listAnswerTemplates(answers),
         ...listWorldItemTemplates(context),
         ...topicTemplates.slice(-1),

@@ -3,7 +3,8 @@ const MAX_PHRASE_LENGTH = 80;
 
 /** Matches "Please write a story about", "Leo is afraid of" and similar words before the subject. */
 const REQUEST_PREFIX_PATTERN =
-    /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|(?:afraid|scared) of|struggles with|(?:is|are|am)(?= \w+ing\b))\s+/i;
+    /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|(?:afraid|scared) of|struggles with|ha(?:s|ve)(?= an? )|hates|(?:is|are|am)(?= \w+ing\b))\s+/i;
+const SECOND_CLAUSE_PATTERN = /,? (?:but|because|and (?:he|she|they|it|we|I|is|gets|hates))\b.*/is;
 
 export function capitalizeSentences(text: string): string {
     return text.replace(/(?<=^|[.!?] )\p{Ll}/gu, (letter) => letter.toUpperCase());
@@ -25,7 +26,10 @@ export function convertToPhrase(text: string, properNames: string[]): string {
 
 export function extractSubject(request: string, properNames: string[]): string {
     return convertToPhrase(
-        request.replace(/(?<=\S):\s.*/s, '').replace(REQUEST_PREFIX_PATTERN, ''),
+        request
+            .replace(/(?<=\S):\s.*/s, '')
+            .replace(REQUEST_PREFIX_PATTERN, '')
+            .replace(SECOND_CLAUSE_PATTERN, ''),
         properNames,
     );
 }

@@ -50,8 +50,8 @@ export const TOPICS = [
     'travel',
     'shopping',
     'morning',
-    'school',
     'work',
+    'school',
 ].map(readTopic);
 
 export const GENERIC_TOPIC = readTopic('generic');

@@ -32,7 +32,7 @@ export const ACTION_ICONS = [
     { name: 'hourglass', keywords: 'wait' },
     { name: 'laptop', keywords: 'laptop, computer' },
     { name: 'headphones', keywords: 'headphone, ear defender' },
-    { name: 'pipette', keywords: 'toothpaste' },
+    { name: 'toothbrush-sparkles', keywords: 'toothpaste' },
     { name: 'toothbrush', keywords: 'toothbrush' },
     { name: 'door-closed', keywords: 'door' },
     { name: 'scroll', keywords: 'toilet paper' },
@@ -44,6 +44,7 @@ export const ACTION_ICONS = [
     { name: 'towel-rack', keywords: 'towel' },
     { name: 'shower-head', keywords: 'shower' },
     { name: 'hand', keywords: 'rinse' },
+    { name: 'droplet-off', keywords: 'closes the faucet' },
     { name: 'droplets', keywords: 'water, faucet' },
     { name: 'toilet', keywords: 'toilet, potty' },
     { name: 'bath', keywords: 'bathtub' },
@@ -90,7 +91,10 @@ export const ACTION_ICONS = [
 
 export const POSES: { pose: Figure['pose']; keywords: string }[] = [
     { pose: 'wave', keywords: 'wave, goodbye, hello, stretches, finished, thumbs up, pick, turn, ball' },
-    { pose: 'hold', keywords: 'hold, holding, brushes, eat, pack, pay, look, squeezes, presses, curious' },
+    {
+        pose: 'hold',
+        keywords: 'hold, holding, brushes, eat, pack, pay, look, squeezes, presses, curious, rinse, sleep',
+    },
 ];
 
 export const PROPS = [
@@ -126,7 +130,7 @@ export const RELATIVES: CompanionRow[] = [
 ];
 
 export const PROFESSIONALS: CompanionRow[] = [
-    { head: 'long', topColor: '#FBFBF8', keywords: 'dentist, doctor, nurse' },
-    { head: 'bun', topColor: '#E09A72', keywords: 'teacher, cashier' },
-    { head: 'long', topColor: '#44525E', keywords: 'hairdresser, barber, officer, coworker' },
+    { head: 'curly', topColor: '#FBFBF8', keywords: 'dentist, doctor, nurse' },
+    { head: 'short', topColor: '#E09A72', keywords: 'teacher, cashier' },
+    { head: 'curly', topColor: '#44525E', keywords: 'hairdresser, barber, officer, coworker' },
 ];

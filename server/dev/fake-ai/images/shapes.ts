@@ -52,8 +52,8 @@ export function drawFigure(figure: Figure): string {
 
 function drawDisc({ x, y, radius }: Circle): string {
     return `
-        <circle cx="${x}" cy="${y + 3}" r="${radius + 1}" opacity=".07"/>
-        <circle cx="${x}" cy="${y}" r="${radius}" fill="#fff"/>`;
+        <circle cx="${x}" cy="${y + 3}" r="${radius + 2}" opacity=".08"/>
+        <circle cx="${x}" cy="${y}" r="${radius - 2}" fill="#FFEFC4" stroke="#fff" stroke-width="5"/>`;
 }
 
 export function drawIconBadge(iconName: string, circle: Circle): string {
