@@ -1,0 +1,88 @@
+/** Encrypted storage for one value: the serialized session tokens. */
+export interface TokenStorage {
+    read: () => Promise<string | null>;
+    write: (value: string) => Promise<void>;
+    clear: () => Promise<void>;
+}
+
+/** New values by key; null removes the key. */
+export type StorageBatch = Record<string, string | null>;
+
+export type StoredEntries = ReadonlyMap<string, string>;
+
+/** Calls take effect in the order in which they are made. */
+export interface KeyValueStorage {
+    readAll: () => Promise<StoredEntries>;
+    /** Applies all of `batch` or none of it. Rejects with `storage_full` when the disk is full. */
+    writeBatch: (batch: StorageBatch) => Promise<void>;
+}
+
+export interface DownloadRequest {
+    url: string;
+    headers: Record<string, string>;
+}
+
+/**
+ * Files are addressed by name, because an iOS update moves the document directory. A file name is the
+ * `baseName` plus any extension that the platform's players need.
+ * Downloads reject with an `AppError` that has the HTTP status, or the code `network` or `storage_full`.
+ */
+export interface MediaFileStorage {
+    listFileNames: () => Promise<string[]>;
+    getUri: (fileName: string) => string;
+    /** Copies the file at `sourceUri` and resolves with its file name. */
+    importFile: (sourceUri: string, baseName: string) => Promise<string>;
+    /** Resolves with the file name. An incomplete download leaves no file. */
+    downloadFile: (request: DownloadRequest, baseName: string) => Promise<string>;
+    /** Resolves with the URI of a file that the system may purge. The response decides its name. */
+    downloadTemporaryFile: (request: DownloadRequest) => Promise<string>;
+    deleteFile: (fileName: string) => Promise<void>;
+    /** Deletes every file, temporary files and decoded-image caches included. */
+    clear: () => Promise<void>;
+    /** Appends the local file at `uri` to `form` as the multipart field `file`. */
+    appendFile: (form: FormData, uri: string) => Promise<void>;
+}
+
+export type PushEvent =
+    | { type: 'creation.updated'; creationId: string }
+    | { type: 'voice.ready'; voiceId: string }
+    | { type: 'account.updated' };
+
+export interface PushRegistration {
+    url: string;
+    getAccessToken: () => string;
+    /** Replaces an access token that the server answered with 401. */
+    renewAccessToken: (rejectedToken: string) => Promise<void>;
+    /** Called with true after every connect and reconnect, since events in between are not replayed. */
+    onConnectionChange: (isConnected: boolean) => void;
+}
+
+export type Unsubscribe = () => void;
+
+export interface Push {
+    register: (registration: PushRegistration) => Unsubscribe;
+    onEvent: (handler: (event: PushEvent) => void) => Unsubscribe;
+}
+
+export interface Sharing {
+    shareLink: (link: { url: string; title: string }) => Promise<void>;
+    sharePdf: (file: { uri: string; title: string }) => Promise<void>;
+}
+
+export interface CrashReporter {
+    /** Reports a non-fatal error. */
+    recordError: (error: unknown) => void;
+}
+
+/** The adapters that need only the phone. */
+export interface DeviceAdapters {
+    tokenStorage: TokenStorage;
+    keyValueStorage: KeyValueStorage;
+    mediaFileStorage: MediaFileStorage;
+    sharing: Sharing;
+}
+
+export interface Adapters extends DeviceAdapters {
+    push: Push;
+    crashReporter: CrashReporter;
+}

@@ -1,0 +1,14 @@
+import type { DeviceAdapters } from '@/domain/adapters';
+import { createSqliteKeyValueStorage } from '@/native/keyValueStorage';
+import { createMediaFileStorage } from '@/native/mediaFileStorage';
+import { createSystemSharing } from '@/native/sharing';
+import { createSecureTokenStorage } from '@/native/tokenStorage';
+
+export function createDeviceAdapters(): DeviceAdapters {
+    return {
+        tokenStorage: createSecureTokenStorage(),
+        keyValueStorage: createSqliteKeyValueStorage(),
+        mediaFileStorage: createMediaFileStorage(),
+        sharing: createSystemSharing(),
+    };
+}
