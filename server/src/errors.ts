@@ -71,3 +71,12 @@ export function requireRecord<T>(record: T | undefined, recordName: string): T {
     }
     return record;
 }
+
+export function createAccountDeletedError(): ApiError {
+    return new ApiError('account_deleted', 'The account has been deleted.');
+}
+
+/** A setup problem that the operator can fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {
+    override readonly name = 'StartupError';
+}

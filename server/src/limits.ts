@@ -56,3 +56,7 @@ export const limits = {
     registrationsPerHour: 60,
     passwordResetsPerHour: 60,
 } as const;
+
+export function formatMegabytes(byteCount: number): string {
+    return `${byteCount / MEGABYTE} MB`;
+}
