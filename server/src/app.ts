@@ -1,0 +1,34 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import type { Dependencies } from './dependencies.js';
+import { handleError, rejectUnknownRoute } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { limits } from './limits.js';
+import { createAccountRouter } from './modules/account/account.routes.js';
+import { createAuthRouter } from './modules/auth/auth.routes.js';
+import { createHealthRouter } from './modules/health/health.routes.js';
+import { createMediaRouter } from './modules/media/media.routes.js';
+import { createPlanRouter } from './modules/plans/plans.routes.js';
+import { createProfileRouter } from './modules/profiles/profiles.routes.js';
+import { createSyncRouter } from './modules/sync/sync.routes.js';
+
+export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
+    const app = express();
+    app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+
+    app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
+    app.use(express.json({ limit: limits.jsonBodyMaxBytes }));
+
+    app.use(createSyncRouter(dependencies));
+    app.use(createHealthRouter(dependencies));
+    app.use(createAuthRouter(dependencies));
+    app.use(createAccountRouter(dependencies));
+    app.use(createMediaRouter(dependencies));
+    app.use(createProfileRouter(dependencies));
+    app.use(createPlanRouter(dependencies));
+
+    app.use(rejectUnknownRoute);
+    app.use(handleError);
+    return app;
+}
