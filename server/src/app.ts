@@ -4,13 +4,17 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
+import { setShareHeaders } from './http/shareHeaders.js';
 import { limits } from './limits.js';
 import { createAccountRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
 import { createHealthRouter } from './modules/health/health.routes.js';
 import { createMediaRouter } from './modules/media/media.routes.js';
 import { createPlanRouter } from './modules/plans/plans.routes.js';
+import { createPrintRouter } from './modules/print/print.routes.js';
 import { createProfileRouter } from './modules/profiles/profiles.routes.js';
+import { createAppLinkRouter } from './modules/shares/appLinks.routes.js';
+import { createShareRouter } from './modules/shares/shares.routes.js';
 import { createSyncRouter } from './modules/sync/sync.routes.js';
 
 export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
@@ -18,6 +22,7 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
     app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
 
     app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
+    app.use(['/s', '/shared'], setShareHeaders);
     app.use(express.json({ limit: limits.jsonBodyMaxBytes }));
 
     app.use(createSyncRouter(dependencies));
@@ -27,6 +32,9 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
     app.use(createMediaRouter(dependencies));
     app.use(createProfileRouter(dependencies));
     app.use(createPlanRouter(dependencies));
+    app.use(createShareRouter(dependencies));
+    app.use(createAppLinkRouter(dependencies));
+    app.use(createPrintRouter(dependencies));
 
     app.use(rejectUnknownRoute);
     app.use(handleError);

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { StartupError } from './errors.js';
 import { aiEnvSchema } from './integrations/ai/ai.config.js';
 import { limits } from './limits.js';
+import { appLinksEnvSchema } from './modules/shares/appLinks.config.js';
 
 const requiredTextSchema = z.string().trim().min(1);
 const positiveIntegerSchema = z.coerce.number().int().positive();
@@ -30,6 +31,7 @@ export const configSchema = z.object({
     OPERATOR_NAME: requiredTextSchema,
     OPERATOR_EMAIL: z.email(),
     ...aiEnvSchema.shape,
+    ...appLinksEnvSchema.shape,
 });
 
 export type Config = z.infer<typeof configSchema>;
