@@ -1,0 +1,17 @@
+import type { Mail, Mailer } from '../src/integrations/mail/mailer.js';
+
+export interface FakeMailer extends Mailer {
+    /** Oldest first. */
+    sentMail: Mail[];
+}
+
+export function createFakeMailer(): FakeMailer {
+    const sentMail: Mail[] = [];
+    return {
+        sentMail,
+        sendMail({ to, subject, text }) {
+            sentMail.push({ to, subject, text });
+            return Promise.resolve();
+        },
+    };
+}
