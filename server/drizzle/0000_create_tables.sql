@@ -114,6 +114,7 @@ CREATE TABLE "creations" (
 	"reply_state" text DEFAULT 'idle' NOT NULL,
 	"should_skip_questions" boolean DEFAULT false NOT NULL,
 	"approved_content" jsonb,
+	"approved_voice_id" uuid,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -148,12 +149,7 @@ CREATE TABLE "pages" (
 	"image_state" text DEFAULT 'pending' NOT NULL,
 	"image_error" text,
 	"image_request_id" uuid,
-	"audio_key" uuid,
-	"image_source" text DEFAULT 'generated' NOT NULL,
-	"previous_image_key" uuid,
-	"video_key" uuid,
-	"timer_seconds" integer,
-	"hints" jsonb DEFAULT '[]'::jsonb NOT NULL
+	"audio_key" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_media" (
@@ -180,13 +176,7 @@ CREATE TABLE "activities" (
 	"creation_id" uuid,
 	"image_key" uuid,
 	"time" text,
-	"completed_at" timestamp with time zone,
-	"timer_seconds" integer,
-	"is_skipped" boolean DEFAULT false NOT NULL,
-	"is_canceled" boolean DEFAULT false NOT NULL,
-	"replaced_activity" jsonb,
-	"choice_options" jsonb DEFAULT '[]'::jsonb NOT NULL,
-	"chosen_option_id" uuid
+	"completed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_activities" (
@@ -215,9 +205,7 @@ CREATE TABLE "profiles" (
 	"default_outfit" text,
 	"default_voice_id" uuid,
 	"support_notes" text,
-	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
-	"name_pronunciation" text,
-	"player_settings" jsonb DEFAULT '{"textSize":"standard","narrationSpeed":"normal","narrationMode":"automatic","dayVisibility":"all","canSkipActivities":false}'::jsonb NOT NULL
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "world_items" (
@@ -290,6 +278,7 @@ ALTER TABLE "creation_edits" ADD CONSTRAINT "creation_edits_owner_id_users_id_fk
 ALTER TABLE "creations" ADD CONSTRAINT "creations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "creations" ADD CONSTRAINT "creations_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "creations" ADD CONSTRAINT "creations_voice_id_voices_id_fk" FOREIGN KEY ("voice_id") REFERENCES "public"."voices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "creations" ADD CONSTRAINT "creations_approved_voice_id_voices_id_fk" FOREIGN KEY ("approved_voice_id") REFERENCES "public"."voices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_creations" ADD CONSTRAINT "deleted_creations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_creations" ADD CONSTRAINT "deleted_creations_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "narrations" ADD CONSTRAINT "narrations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -44,6 +44,8 @@ export const creations = pgTable(
         replyState: text().$type<Creation['replyState']>().notNull().default('idle'),
         shouldSkipQuestions: boolean().notNull().default(false),
         approvedContent: jsonb().$type<ApprovedContent>(),
+        /** `voiceId` at approval, so that a voice tried in the editor does not reach the approved content. */
+        approvedVoiceId: uuid().references(() => voices.id, { onDelete: 'set null' }),
         /** The time of the latest content edit. It breaks ties in a conflict, so jobs leave it unchanged. */
         updatedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
     },
@@ -77,6 +79,7 @@ export const pages = pgTable(
         audioKey: uuid(),
         imageSource: text().$type<Page['imageSource']>().notNull().default('generated'),
         previousImageKey: uuid(),
+        previousImageSource: text().$type<Page['imageSource']>(),
         videoKey: uuid(),
         timerSeconds: integer(),
         hints: jsonb().$type<WritingHint[]>().notNull().default([]),

@@ -18,7 +18,7 @@ const deletionSchema = z
     .meta({ id: 'Deletion' });
 export type Deletion = z.infer<typeof deletionSchema>;
 
-const syncResponseSchema = z
+export const syncResponseSchema = z
     .object({
         cursor: z.string().describe('Opaque. Send it as `since` in the next request.'),
         hasMore: z.boolean(),
