@@ -1,0 +1,125 @@
+import { readdir } from 'node:fs/promises';
+
+import { is, sql } from 'drizzle-orm';
+import { PgTable } from 'drizzle-orm/pg-core';
+import { describe, expect, it } from 'vitest';
+
+import * as schema from '../../src/db/schema/index.js';
+import {
+    createActivity,
+    createProfile,
+    createWorldItem,
+    insertApprovedCreation,
+    storeNarration,
+} from '../support/factories.js';
+import { setUpTestServer } from '../support/testServer.js';
+import type { TestUser } from '../support/testUser.js';
+import { insertClonedVoice } from './insertClonedVoice.js';
+
+const server = await setUpTestServer();
+
+async function createPopulatedAccount() {
+    const user = await server.createUser({ tier: 'voice' });
+    const voice = await insertClonedVoice(server, user);
+    await user.api.patch('/account').send({ defaultVoiceId: voice.id }).expect(200);
+    const profile = await createProfile(user);
+    await createWorldItem(user, profile.id);
+    const creation = await insertApprovedCreation(user, profile.id, { hasNarration: true });
+    const activity = await createActivity(user, profile.id, { creationId: creation.id });
+    return { user, voice, identifiers: [user.id, user.email, profile.id, creation.id, activity.id] };
+}
+
+async function deleteAccount(user: TestUser) {
+    await user.api.delete('/account').send({ password: user.password }).expect(202);
+    await server.waitForJobs();
+}
+
+async function dumpDatabase() {
+    const tables = Object.values(schema).filter((value) => is(value, PgTable));
+    const results = await Promise.all(tables.map((table) => server.db.execute(sql`select * from ${table}`)));
+    return JSON.stringify(results.map((result) => result.rows));
+}
+
+describe('DELETE /account', () => {
+    it('rejects a wrong password and keeps the account', async () => {
+        const user = await server.createUser();
+
+        await user.api.delete('/account').send({ password: 'incorrect' }).expect(403);
+
+        await user.api.get('/sync').expect(200);
+    });
+
+    it('leaves no row in any table', async () => {
+        const { user, identifiers } = await createPopulatedAccount();
+
+        await deleteAccount(user);
+
+        const databaseDump = await dumpDatabase();
+        expect(identifiers.filter((identifier) => databaseDump.includes(identifier))).toEqual([]);
+    });
+
+    it('leaves no file, even while the AI service is down', async () => {
+        const { user } = await createPopulatedAccount();
+        server.fakeAi.addFault({ capability: 'cloning', fault: 'server_error' });
+
+        await deleteAccount(user);
+
+        expect(await readdir(server.env.MEDIA_DIRECTORY)).not.toContain(user.id);
+    });
+
+    it('deletes the cloned voice once the AI service recovers', async () => {
+        const { user, voice } = await createPopulatedAccount();
+        server.fakeAi.addFault({ capability: 'cloning', fault: 'server_error' });
+        await deleteAccount(user);
+        expect(server.fakeAi.clonedVoices.has(voice.providerVoiceName)).toBe(true);
+
+        server.fakeAi.clearFaults();
+        await server.retryFailedJobs();
+
+        expect(server.fakeAi.clonedVoices.has(voice.providerVoiceName)).toBe(false);
+    });
+
+    it('stores no file for a job that finishes afterwards', async () => {
+        const { user } = await createPopulatedAccount();
+        await deleteAccount(user);
+
+        await expect(storeNarration(user)).rejects.toMatchObject({ code: 'account_deleted' });
+
+        expect(await readdir(server.env.MEDIA_DIRECTORY)).not.toContain(user.id);
+    });
+
+    it("keeps another account's data", async () => {
+        const { user: otherUser } = await createPopulatedAccount();
+        const initialSync = await otherUser.sync();
+
+        await deleteAccount((await createPopulatedAccount()).user);
+
+        expect(await otherUser.sync()).toEqual(initialSync);
+    });
+
+    it('answers the access token of another phone with account_deleted', async () => {
+        const user = await server.createUser();
+        await deleteAccount(user);
+
+        const response = await user.api.get('/sync');
+
+        expect(response.status).toBe(401);
+        expect(response.body.code).toBe('account_deleted');
+    });
+
+    it('answers the refresh token of another phone with account_deleted', async () => {
+        const user = await server.createUser();
+        await deleteAccount(user);
+
+        const response = await server.api.post('/auth/refresh').send({ refreshToken: user.refreshToken });
+
+        expect(response.body.code).toBe('account_deleted');
+    });
+
+    it('frees the email address', async () => {
+        const { api, email, password } = await server.createUser();
+        await api.delete('/account').send({ password });
+
+        await server.api.post('/auth/register').send({ email, password, displayName: 'Dana' }).expect(201);
+    });
+});

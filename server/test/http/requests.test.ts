@@ -1,0 +1,54 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { limits } from '../../src/limits.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = await setUpTestServer({ env: { PROCESS_ROLE: 'api', REGISTRATIONS_PER_HOUR: '1' } });
+
+describe('a request', () => {
+    it('with malformed JSON is a 400', async () => {
+        const response = await server.api.post('/auth/login').type('json').send('{"email":');
+
+        expect(response.status).toBe(400);
+        expect(response.body.code).toBe('validation_failed');
+    });
+
+    it('with an oversized body is a 413 that names the limit', async () => {
+        const response = await server.api
+            .post('/auth/login')
+            .send({ email: 'a'.repeat(limits.jsonBodyMaxBytes) });
+
+        expect(response.status).toBe(413);
+        expect(response.body.message).toBe('The request body exceeds 256 KB.');
+    });
+
+    it('to a dev route is a 404', async () => {
+        const response = await server.api.get('/dev/mail').accept('json');
+
+        expect(response.status).toBe(404);
+        expect(response.body.code).toBe('not_found');
+    });
+
+    it('cannot set its own address unless a proxy is trusted', async () => {
+        const register = (clientAddress: string) =>
+            server.api
+                .post('/auth/register')
+                .set('X-Forwarded-For', clientAddress)
+                .send({ email: 'dana@example.com', password: 'long enough', displayName: 'Dana' });
+        await register('192.0.2.1');
+
+        await register('192.0.2.2').expect(429);
+    });
+});
+
+describe('GET /health', () => {
+    it('is a 200 when the database answers', async () => {
+        await server.api.get('/health').expect(200, { status: 'ok' });
+    });
+
+    it('is a 503 when the query fails', async () => {
+        vi.spyOn(server.db.$client, 'query').mockRejectedValue(new Error('ECONNREFUSED'));
+
+        await server.api.get('/health').expect(503);
+    });
+});
