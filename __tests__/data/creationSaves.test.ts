@@ -1,0 +1,154 @@
+import { uniqBy } from 'es-toolkit/array';
+import fc from 'fast-check';
+
+import { advanceTime, getTodayTitles, startApp, type DataApp } from '@/__tests__/data/startApp';
+import { buildCreation } from '@/__tests__/support/factories';
+import { flushPromises } from '@/__tests__/support/launchServices';
+
+const SAVE_CREATION = 'PUT /creations/{id}';
+const creation = buildCreation({ title: '', version: 7 });
+
+function appendToTitle(app: DataApp, text: string): Promise<void> {
+    return app.services.creationActions.saveCreation(creation.id, ({ title }) => ({ title: title + text }));
+}
+
+function getSentBodies(app: DataApp): Record<string, unknown>[] {
+    return uniqBy(app.server.getRequests(SAVE_CREATION), ({ headers }) => headers['idempotency-key']).map(
+        ({ body }) => body,
+    );
+}
+
+/** An unbroken chain of bases and versions is what keeps a phone from conflicting with itself. */
+function expectEditChain(bodies: Record<string, unknown>[]): void {
+    const bases = [creation, ...bodies].slice(0, -1);
+    expect(bodies).toMatchObject(
+        bases.map(({ editId, version }) => ({ baseEditId: editId, version: Number(version) + 1 })),
+    );
+}
+
+describe('saving a creation', () => {
+    it('merges consecutive unsent saves into one request from the first base', async () => {
+        const app = await startApp({ creations: [creation] });
+        await app.setOnline(false);
+
+        await Promise.all([appendToTitle(app, 'a'), appendToTitle(app, 'b')]);
+        await appendToTitle(app, 'c');
+        await app.setOnline(true);
+
+        expect(getSentBodies(app)).toMatchObject([{ title: 'abc', baseEditId: creation.editId, version: 8 }]);
+    });
+
+    it('does not merge into a save whose response was lost', async () => {
+        const app = await startApp({ creations: [creation] });
+        app.server.failNextRequest(SAVE_CREATION, 'lost_response');
+        await appendToTitle(app, 'a');
+        await flushPromises();
+
+        await appendToTitle(app, 'b');
+        await advanceTime(1_000);
+
+        expect(getSentBodies(app)).toMatchObject([{ title: 'a' }, { title: 'ab' }]);
+        expectEditChain(getSentBodies(app));
+    });
+
+    it('does not merge across an approval', async () => {
+        const app = await startApp({ creations: [creation] });
+        await app.setOnline(false);
+
+        await appendToTitle(app, 'reviewed');
+        await app.services.creationActions.approveCreation(creation.id);
+        await appendToTitle(app, ' and unreviewed');
+        await app.setOnline(true);
+
+        expect(app.server.getData().creations[creation.id]?.approvedContent?.title).toBe('reviewed');
+    });
+
+    it('keeps its original base when another device edits meanwhile, so the server sees the conflict', async () => {
+        const app = await startApp({ creations: [creation] });
+        await app.setOnline(false);
+        await appendToTitle(app, 'phone');
+
+        app.server.putRecords({ creations: [{ ...creation, title: 'web', editId: 'web-edit', version: 8 }] });
+        await app.setOnline(true);
+
+        expect(getSentBodies(app)).toMatchObject([{ title: 'phone', baseEditId: creation.editId }]);
+    });
+
+    it('takes over the base of an earlier save that could not be stored', async () => {
+        const app = await startApp({ creations: [creation] });
+        jest.spyOn(app.services.adapters.keyValueStorage, 'writeBatch').mockRejectedValueOnce(
+            new Error('I/O error'),
+        );
+
+        await Promise.allSettled([appendToTitle(app, 'a'), appendToTitle(app, 'b')]);
+        await flushPromises();
+
+        expect(getSentBodies(app)).toMatchObject([{ title: 'ab', baseEditId: creation.editId, version: 8 }]);
+    });
+
+    it('queues nothing when the content is unchanged', async () => {
+        const app = await startApp({ creations: [creation] });
+
+        await appendToTitle(app, '');
+
+        expect(app.getQueue()).toEqual([]);
+    });
+});
+
+describe('edits under faults', () => {
+    const disturbances = {
+        none: () => undefined,
+        settle: () => flushPromises(),
+        wait: () => advanceTime(2_000),
+        goOffline: (app) => app.setOnline(false),
+        goOnline: (app) => app.setOnline(true),
+        restart: (app) => app.restart(),
+        sync: (app) => app.sync(),
+        loseResponses: (app) => {
+            app.server.setOutage('lost_response');
+        },
+        return503: (app) => {
+            app.server.setOutage('unavailable');
+        },
+        recover: (app) => {
+            app.server.setOutage(null);
+        },
+        failSync: (app) => {
+            app.server.failNextRequest('GET /sync', 'network');
+        },
+    } satisfies Record<string, (app: DataApp) => unknown>;
+
+    const stepArbitrary = fc.record({
+        edit: fc.constantFrom('title', 'title', 'activity'),
+        disturbance: fc.constantFrom(...(Object.keys(disturbances) as (keyof typeof disturbances)[])),
+    });
+
+    it('reach the server once each, in order and without a conflict', async () => {
+        const property = fc.asyncProperty(
+            fc.array(stepArbitrary, { minLength: 1, maxLength: 25, size: 'max' }),
+            async (steps) => {
+                const app = await startApp({ creations: [creation] });
+                const expected = { title: [] as string[], activity: [] as string[] };
+
+                for (const [index, { edit, disturbance }] of steps.entries()) {
+                    const text = `[${index}]`;
+                    expected[edit].push(text);
+                    await (edit === 'title' ? appendToTitle(app, text) : app.addActivity(text));
+                    await disturbances[disturbance](app);
+                }
+                app.server.setOutage(null);
+                await app.setOnline(true);
+                await advanceTime(300_000);
+                app.services.kill();
+
+                expect(app.server.getData().creations[creation.id]?.title).toBe(expected.title.join(''));
+                expect(getTodayTitles(app.server.getData())).toEqual(expected.activity);
+                expectEditChain(getSentBodies(app));
+                expect(app.getQueue()).toEqual([]);
+                expect(app.getData()).toEqual(app.server.getData());
+            },
+        );
+
+        await fc.assert(property, { seed: 20270111, numRuns: 100 });
+    });
+});

@@ -1,0 +1,64 @@
+import axios from 'axios';
+
+import { buildUser, PASSWORD, STOCK_VOICES } from '@/__tests__/support/factories';
+import { createMemoryStorage, type MemoryDisk, type RunInProcess } from '@/__tests__/support/memoryStorage';
+import { createAxiosAdapter, type SendRequest } from '@/__tests__/support/memoryTransport';
+import { createFakePush } from '@/dev/adapters/fakePush';
+import type { DevAdapters } from '@/dev/createDevAdapters';
+import { createMemoryServer, type MemoryServer } from '@/dev/memoryServer/createMemoryServer';
+import type { Records } from '@/dev/memoryServer/recordStore';
+
+export const API_BASE_URL = 'https://dayleaf.test';
+
+export interface TestPhone {
+    server: MemoryServer;
+    disk: MemoryDisk;
+    /** While false, no request reaches the server. */
+    hasNetwork: boolean;
+    /** Starts a new process with the same disk, and returns its adapters. The previous process is killed. */
+    startProcess: () => DevAdapters;
+    /** From now on, the running process neither stores nor sends anything. */
+    killProcess: () => void;
+}
+
+export function createTestServer(records: Records = {}): MemoryServer {
+    const server = createMemoryServer(records.user ?? buildUser(), PASSWORD);
+    server.putRecords({ ...records, voices: [...STOCK_VOICES, ...(records.voices ?? [])] });
+    return server;
+}
+
+export function createTestPhone(server: MemoryServer): TestPhone {
+    let runningProcess: symbol | null = null;
+
+    function startProcess(): DevAdapters {
+        const ownProcess = Symbol('process');
+        runningProcess = ownProcess;
+        const run: RunInProcess = async (operation) =>
+            runningProcess === ownProcess ? operation() : new Promise<never>(() => undefined);
+        const sendRequest: SendRequest = (request) =>
+            run(() => (phone.hasNetwork ? server.handleRequest(request) : null));
+        // The app's client copies this default when it is created.
+        axios.defaults.adapter = createAxiosAdapter(sendRequest);
+
+        return {
+            ...createMemoryStorage(phone.disk, sendRequest, run),
+            push: createFakePush({ register: jest.fn(() => jest.fn()), onEvent: () => jest.fn() }),
+            sharing: {
+                shareLink: jest.fn(() => Promise.resolve()),
+                sharePdf: jest.fn(() => Promise.resolve()),
+            },
+            crashReporter: { recordError: jest.fn() },
+        };
+    }
+
+    const phone: TestPhone = {
+        server,
+        disk: { tokens: null, entries: new Map(), fileNames: new Set(), isFull: false },
+        hasNetwork: true,
+        startProcess,
+        killProcess() {
+            runningProcess = null;
+        },
+    };
+    return phone;
+}
