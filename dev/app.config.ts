@@ -1,0 +1,16 @@
+import path from 'node:path';
+
+import { getConfig, type ExpoConfig } from 'expo/config';
+
+const { exp: productionConfig } = getConfig(path.dirname(__dirname), { isPublicConfig: true });
+
+const config: ExpoConfig = {
+    ...productionConfig,
+    // The development build is compiled from the root configuration, so no plugin runs here.
+    plugins: [],
+    platforms: ['ios', 'android', 'web'],
+    icon: '../assets/icon.png',
+    web: { output: 'single', favicon: '../assets/favicon.png' },
+};
+
+export default config;
