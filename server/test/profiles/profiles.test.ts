@@ -11,7 +11,6 @@ import {
     createWorldItem,
     insertApprovedCreation,
     uploadMedia,
-    uploadPhoto,
 } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 

@@ -8,11 +8,11 @@ import supertest from 'supertest';
 import { afterAll, afterEach, inject } from 'vitest';
 
 import { startFakeAiService } from '../../dev/fake-ai/fakeAiService.js';
+import { createFakeMailer } from '../../dev/fakeMailer.js';
 import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import { configSchema, parseEnv } from '../../src/config.js';
 import type { Database } from '../../src/db/database.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import type { Mail } from '../../src/integrations/mail/mailer.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 import { dropDatabase, getDatabaseUrl, runAdminQuery } from './databases.js';
@@ -32,7 +32,7 @@ export async function setUpTestServer({ env: envOverrides, ...adapters }: TestSe
     await runAdminQuery(`create database ${databaseName} template ${templateName}`);
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'dayleaf-media-'));
     const fakeAi = await startFakeAiService();
-    const sentMail: Mail[] = [];
+    const fakeMailer = createFakeMailer();
     const logLines: string[] = [];
 
     const env = {
@@ -52,7 +52,7 @@ export async function setUpTestServer({ env: envOverrides, ...adapters }: TestSe
     const { dependencies, port, stop } = await startServer({
         config: parseEnv(configSchema, env),
         logger: createLogger('info', { write: (line) => logLines.push(line) }),
-        mailer: { sendMail: async (mail) => void sentMail.push(mail) },
+        mailer: fakeMailer,
         purchaseVerifier: createFakePurchaseVerifier(),
         ...adapters,
     });
@@ -79,7 +79,7 @@ export async function setUpTestServer({ env: envOverrides, ...adapters }: TestSe
         dependencies,
         db: dependencies.db,
         fakeAi,
-        sentMail,
+        sentMail: fakeMailer.sentMail,
         logLines,
         api: supertest(url),
         createUser: (overrides?: UserOverrides) => createTestUser(dependencies, url, overrides),

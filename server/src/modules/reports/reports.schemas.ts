@@ -20,7 +20,7 @@ export const createReportInput = {
         })
         .refine((report) => Boolean(report.messageId) !== Boolean(report.pageId), {
             path: ['messageId'],
-            message: 'Exactly one of messageId and pageId is required',
+            error: 'Exactly one of messageId and pageId is required',
         })
         .meta({ id: 'CreateReportRequest' }),
 };
