@@ -8,14 +8,19 @@ import { setShareHeaders } from './http/shareHeaders.js';
 import { limits } from './limits.js';
 import { createAccountRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
+import { createChatRouter } from './modules/chat/chat.routes.js';
+import { createCreationRouter } from './modules/creations/creations.routes.js';
 import { createHealthRouter } from './modules/health/health.routes.js';
+import { createImageRouter } from './modules/images/images.routes.js';
 import { createMediaRouter } from './modules/media/media.routes.js';
 import { createPlanRouter } from './modules/plans/plans.routes.js';
 import { createPrintRouter } from './modules/print/print.routes.js';
 import { createProfileRouter } from './modules/profiles/profiles.routes.js';
+import { createReportRouter } from './modules/reports/reports.routes.js';
 import { createAppLinkRouter } from './modules/shares/appLinks.routes.js';
 import { createShareRouter } from './modules/shares/shares.routes.js';
 import { createSyncRouter } from './modules/sync/sync.routes.js';
+import { createVoiceRouter } from './modules/voices/voices.routes.js';
 
 export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
     const app = express();
@@ -31,6 +36,11 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
     app.use(createAccountRouter(dependencies));
     app.use(createMediaRouter(dependencies));
     app.use(createProfileRouter(dependencies));
+    app.use(createChatRouter(dependencies));
+    app.use(createCreationRouter(dependencies));
+    app.use(createImageRouter(dependencies));
+    app.use(createVoiceRouter(dependencies));
+    app.use(createReportRouter(dependencies));
     app.use(createPlanRouter(dependencies));
     app.use(createShareRouter(dependencies));
     app.use(createAppLinkRouter(dependencies));

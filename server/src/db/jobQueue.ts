@@ -9,6 +9,13 @@ export interface JobPayloads {
     deleteAccount: { userId: string; providerVoiceNames: string[] };
     deleteMediaFiles: { ownerId: string; keys: string[] };
     deleteExpiredData: Record<string, never>;
+    replyToChat: { ownerId: string; creationId: string };
+    generatePageImage: { ownerId: string; pageId: string; imageRequestId: string };
+    narrateText: { ownerId: string; creationId: string; fingerprint: string };
+    narrateAccount: { ownerId: string };
+    cloneVoice: { ownerId: string; voiceId: string; providerVoiceName: string };
+    deleteProviderVoice: { providerVoiceName: string };
+    sendReportEmail: { reportId: string };
 }
 
 /** The largest `maxAttempts`. With the backoff capped at six hours, it lasts for decades. */

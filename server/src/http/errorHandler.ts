@@ -1,6 +1,7 @@
 import type { NextFunction, Request, Response } from 'express';
 
 import { ApiError } from '../errors.js';
+import { AiError } from '../integrations/ai/ai.errors.js';
 import { limits } from '../limits.js';
 
 export function rejectUnknownRoute(): never {
@@ -11,6 +12,9 @@ export function rejectUnknownRoute(): never {
 export function convertToApiError(error: unknown): ApiError {
     if (error instanceof ApiError) {
         return error;
+    }
+    if (error instanceof AiError) {
+        return new ApiError('ai_unavailable', 'The AI service could not complete the request.');
     }
     switch (error instanceof Error && 'status' in error ? error.status : undefined) {
         case 400:

@@ -4,7 +4,12 @@ import type { JobPayloads } from '../db/jobQueue.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteAccount } from '../modules/account/account.jobs.js';
 import { sendPasswordResetEmail } from '../modules/auth/auth.jobs.js';
+import { replyToChat } from '../modules/chat/chat.jobs.js';
+import { generatePageImage } from '../modules/images/images.jobs.js';
 import { deleteMediaFiles } from '../modules/media/media.jobs.js';
+import { narrateAccount, narrateText } from '../modules/narration/narration.jobs.js';
+import { sendReportEmail } from '../modules/reports/reports.jobs.js';
+import { cloneVoice, deleteProviderVoice } from '../modules/voices/voices.jobs.js';
 import { deleteExpiredData } from './deleteExpiredData.js';
 
 type JobName = keyof JobPayloads;
@@ -19,10 +24,17 @@ export const jobHandlers: JobHandlers = {
     deleteAccount,
     deleteMediaFiles,
     deleteExpiredData,
+    replyToChat,
+    generatePageImage,
+    narrateText,
+    narrateAccount,
+    cloneVoice,
+    deleteProviderVoice,
+    sendReportEmail,
 };
 
 /** These run in a pool of their own, so that slow image requests delay no other job. */
-export const imageJobNames: JobName[] = ['deleteMediaFiles'];
+export const imageJobNames: JobName[] = ['generatePageImage'];
 
 /** `match` is a cron expression in UTC. */
 export const scheduledJobs: (CronItem & { task: JobName })[] = [

@@ -15,7 +15,10 @@ import type { AiClient, AudioFile, SpeechVoice } from './ai.types.js';
 
 type Capability = 'CHAT' | 'IMAGE' | 'SPEECH' | 'TRANSCRIPTION' | 'CLONING';
 
-/** The `openai` package is the only retry layer: it retries 408, 409, 429 and 5xx and honors Retry-After. */
+/** For requests that the job queue retries, so that each request has one retry layer. */
+const NO_RETRIES = { maxRetries: 0 };
+
+/** The `openai` package retries timeouts, 408, 409, 429 and 5xx, and honors Retry-After. */
 function createProtocolClient(config: AiConfig, capability: Capability): OpenAI {
     const baseUrlOverride = config[`AI_${capability}_BASE_URL`];
     // AI_API_KEY belongs to AI_BASE_URL and is never sent to another host.
@@ -119,7 +122,7 @@ export function createAiClient(config: AiConfig): AiClient {
                 response_format: config.AI_SPEECH_FORMAT,
             };
             const body = await sendRequest('/audio/speech', async () => {
-                const response = await client.audio.speech.create(parameters);
+                const response = await client.audio.speech.create(parameters, NO_RETRIES);
                 return response.arrayBuffer();
             });
             return readAudio(body);
@@ -145,7 +148,10 @@ export function createAiClient(config: AiConfig): AiClient {
 
         async deleteVoice(providerVoiceName) {
             try {
-                await cloningClient.delete(`/audio/voices/${encodeURIComponent(providerVoiceName)}`);
+                await cloningClient.delete(
+                    `/audio/voices/${encodeURIComponent(providerVoiceName)}`,
+                    NO_RETRIES,
+                );
             } catch (error) {
                 if (!(error instanceof NotFoundError)) {
                     throw convertToAiError(error, '/audio/voices/:name');

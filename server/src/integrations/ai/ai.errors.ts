@@ -29,3 +29,7 @@ export function convertToAiError(error: unknown, path: string): AiError {
     }
     return new AiError('invalid_response', `${path} returned a malformed response body`);
 }
+
+export function isAiRefusal(error: unknown): boolean {
+    return error instanceof AiError && error.reason === 'refusal';
+}

@@ -18,7 +18,10 @@ export interface AudioFile {
 export type SpeechVoice =
     { kind: 'stock'; stockVoiceIndex: number } | { kind: 'cloned'; providerVoiceName: string };
 
-/** Every method retries transient failures itself and rejects with an `AiError`. Callers do not retry. */
+/**
+ * Every method rejects with an `AiError`. All retry transient failures themselves, except
+ * `synthesizeSpeech` and `deleteVoice`, whose jobs are retried for much longer by the queue.
+ */
 export interface AiClient {
     /** Returns the model's output as unvalidated JSON text. */
     completeChat(prompt: ChatPrompt): Promise<string>;

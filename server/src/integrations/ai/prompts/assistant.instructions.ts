@@ -67,3 +67,14 @@ Reply with one JSON object and nothing else. Every field is always present.
 - type: "story" or "routine".
 - title: for an outline, a few literal words, at most ${limits.titleMaxLength} characters; otherwise "".
 - pages: for an outline, an array of { text, sceneDescription, inferredOutfit, isInferredOutfitRequired, isPersonalCare }; otherwise []. text has at most ${limits.pageTextMaxLength} characters, sceneDescription at most ${limits.sceneDescriptionMaxLength} and inferredOutfit at most ${limits.outfitMaxLength}. None of the three is empty.`;
+
+/** Each follows the quoted excerpt of a writing hint in `correction.problems`. */
+export const HINT_CORRECTIONS = {
+    judging_word: 'judges or commands. Describe what happens instead.',
+    second_person: 'addresses the person. Use the first or third person.',
+    absolute_word: 'may turn out to be untrue. Use "usually" or "sometimes".',
+    promised_feeling: 'promises a feeling or an outcome. Use "may" or "might".',
+    masking_demand: 'asks the person to mask. Remove the demand and offer a support.',
+    long_sentence: 'is too long. Split it into short sentences.',
+    multiple_actions: 'starts a second action. Give each action its own step.',
+};
