@@ -1,0 +1,86 @@
+import { Dialog } from 'heroui-native/dialog';
+import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useOverlayRegistration } from '@/hooks/useOverlayRegistration';
+import { Text } from '@/components/ui/Text';
+import {
+    ConfirmationContext,
+    type ConfirmationRequest,
+    type RequestConfirmation,
+} from '@/hooks/useConfirmation';
+
+interface PendingConfirmation extends ConfirmationRequest {
+    resolve: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
+    const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
+
+    const requestConfirmation = useCallback<RequestConfirmation>((request) => {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setPendingConfirmation({ ...request, resolve }));
+    }, []);
+
+    function handleAnswer(isConfirmed: boolean): void {
+        pendingConfirmation?.resolve(isConfirmed);
+        setPendingConfirmation(null);
+    }
+
+    return (
+        <ConfirmationContext value={requestConfirmation}>
+            {children}
+            {pendingConfirmation && (
+                <ConfirmationDialog request={pendingConfirmation} onAnswer={handleAnswer} />
+            )}
+        </ConfirmationContext>
+    );
+}
+
+interface ConfirmationDialogProps {
+    request: ConfirmationRequest;
+    onAnswer: (isConfirmed: boolean) => void;
+}
+
+function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProps): ReactElement {
+    const { t } = useTranslation();
+    const { height } = useWindowDimensions();
+    useOverlayRegistration(true);
+    return (
+        <Dialog isOpen onOpenChange={() => onAnswer(false)}>
+            <Dialog.Portal disableFullWindowOverlay>
+                <Dialog.Overlay />
+                <Dialog.Content
+                    isSwipeable={false}
+                    aria-label={request.title}
+                    aria-labelledby={undefined}
+                    className="w-full max-w-sm self-center"
+                >
+                    <ScrollView
+                        style={{ maxHeight: height * 0.75 }}
+                        contentContainerClassName="gap-2"
+                        alwaysBounceVertical={false}
+                    >
+                        <Text variant="title">{request.title}</Text>
+                        <Dialog.Description>{request.message}</Dialog.Description>
+                        <View className="gap-1 pt-3">
+                            <Button
+                                variant={request.isDestructive ? 'danger' : 'primary'}
+                                label={request.confirmLabel}
+                                onPress={() => onAnswer(true)}
+                            />
+                            <Button
+                                variant="ghost"
+                                size="small"
+                                label={request.cancelLabel ?? t('common.cancel')}
+                                onPress={() => onAnswer(false)}
+                            />
+                        </View>
+                    </ScrollView>
+                </Dialog.Content>
+            </Dialog.Portal>
+        </Dialog>
+    );
+}

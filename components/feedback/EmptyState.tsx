@@ -1,0 +1,30 @@
+import { cn } from 'heroui-native/utils';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+
+interface EmptyStateProps {
+    /** A `SceneFan` where there is nothing yet, or a large `IconTile` for an error. */
+    picture: ReactNode;
+    title: string;
+    message: string;
+    action?: ButtonProps;
+    className?: string;
+}
+
+export function EmptyState({ picture, title, message, action, className }: EmptyStateProps): ReactElement {
+    return (
+        <View className={cn('w-full max-w-md items-center justify-center gap-4 self-center', className)}>
+            {picture}
+            <View className="w-full gap-2">
+                <Text variant="title" className="text-center text-2xl">
+                    {title}
+                </Text>
+                <Text className="text-center text-muted">{message}</Text>
+            </View>
+            {action && <Button className="self-stretch" {...action} />}
+        </View>
+    );
+}

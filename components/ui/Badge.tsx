@@ -1,0 +1,33 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONE_CLASS_NAMES, type Tone } from './theme';
+
+interface BadgeProps {
+    label: string;
+    tone?: Tone;
+    icon?: LucideIcon;
+    className?: string;
+}
+
+export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): ReactElement {
+    const { background, text } = TONE_CLASS_NAMES[tone];
+    return (
+        <View
+            className={cn(
+                'max-w-full flex-row items-center gap-1.5 self-start rounded-full px-2.5 py-1',
+                background,
+                className,
+            )}
+        >
+            {icon && <Icon icon={icon} color={tone} size={14} />}
+            <Text variant="caption" numberOfLines={1} className={cn('shrink font-medium', text)}>
+                {label}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+    control: Control<Values, unknown, Output>;
+    name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to the string field `name` of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+    control,
+    name,
+    ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name });
+    return (
+        <TextField
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            errorMessage={error?.message}
+            {...fieldProps}
+        />
+    );
+}

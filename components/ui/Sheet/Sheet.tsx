@@ -1,0 +1,124 @@
+import {
+    BottomSheetBackdrop,
+    BottomSheetModal,
+    BottomSheetScrollView,
+    type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../IconButton';
+import { ScreenColumn } from '../Screen';
+import { Text } from '../Text';
+import { useThemeColor } from '../theme';
+import { useSheetPresentation } from './useSheetPresentation';
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+export interface SheetProps {
+    isOpen: boolean;
+    onClose: () => unknown;
+}
+
+interface SheetContentProps extends PropsWithChildren {
+    title: string;
+    /** Replaces the title text; `title` still names the sheet for screen readers. */
+    header?: ReactNode;
+    /** False keeps a swipe or a backdrop tap from closing the sheet, for example over unsaved text. */
+    isDismissible?: boolean;
+}
+
+export function Sheet({
+    isOpen,
+    onClose,
+    title,
+    header,
+    isDismissible = true,
+    children,
+}: SheetProps & SheetContentProps): ReactElement {
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((state) => (isOpen && state.isVisible ? state.height : 0));
+    const { sheetRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+
+    return (
+        <BottomSheetModal
+            ref={sheetRef}
+            // The default groups the whole sheet into one VoiceOver element.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            stackBehavior="push"
+            topInset={insets.top + 12}
+            bottomInset={keyboardHeight}
+            animationConfigs={ANIMATION_CONFIG}
+            enableOverDrag={false}
+            enablePanDownToClose={isDismissible}
+            backdropComponent={isDismissible ? Backdrop : StaticBackdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onDismiss={handleDismiss}
+        >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                    role="dialog"
+                    aria-label={title}
+                    onAccessibilityEscape={onClose}
+                    style={{ paddingBottom: insets.bottom }}
+                >
+                    <ScreenColumn className="gap-3 pb-4">
+                        <View className="flex-row items-center gap-2">
+                            <View className="flex-1">{header ?? <Text variant="title">{title}</Text>}</View>
+                            <IconButton
+                                icon={X}
+                                color="muted"
+                                accessibilityLabel={t('common.close')}
+                                onPress={onClose}
+                                className="-mr-3 self-start"
+                            />
+                        </View>
+                        {children}
+                    </ScreenColumn>
+                </View>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+}
+
+function Backdrop({
+    style,
+    ...backdropProps
+}: BottomSheetBackdropProps & { pressBehavior?: 'none' }): ReactElement {
+    const backgroundColor = useThemeColor('backdrop');
+    return (
+        <BottomSheetBackdrop
+            {...backdropProps}
+            accessible={false}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={1}
+            style={[style, { backgroundColor }]}
+        />
+    );
+}
+
+function StaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
+    return <Backdrop {...props} pressBehavior="none" />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+    return <View style={style} className="pointer-events-none rounded-t-4xl bg-surface" />;
+}
+
+function Handle(): ReactElement {
+    return (
+        <View className="items-center pt-2.5 pb-1.5">
+            <View className="h-1.25 w-10 rounded-full bg-border" />
+        </View>
+    );
+}
