@@ -1,0 +1,62 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { router, type Href } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar } from '@/components/media/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useSignOut } from '@/hooks/useSignOut';
+
+import { Wordmark } from './Wordmark';
+
+export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactElement {
+    const { t } = useTranslation();
+    const { top, bottom, left } = useSafeAreaInsets();
+    const isClosed = useDrawerStatus() === 'closed';
+    const profiles = useProfiles();
+    const signOut = useSignOut();
+
+    function openScreen(href: Href): void {
+        navigation.closeDrawer();
+        router.navigate(href);
+    }
+
+    return (
+        <View
+            aria-hidden={isClosed}
+            className="flex-1"
+            style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left }}
+        >
+            <ScrollView contentContainerClassName="grow px-5 py-3">
+                <Wordmark />
+                <Text variant="fieldLabel" role="heading" className="pt-6 pb-1">
+                    {t('shell.profiles')}
+                </Text>
+                {profiles.map(({ id, name, photoKey }) => (
+                    <ListRow
+                        key={id}
+                        hasChevron
+                        aria-label={t('shell.editProfile', { name })}
+                        leading={<Avatar mediaKey={photoKey} />}
+                        title={name}
+                        onPress={() => openScreen(`/profiles/${id}`)}
+                    />
+                ))}
+                <ListRow
+                    icon={Plus}
+                    tone="accent"
+                    title={t('shell.addProfile')}
+                    onPress={() => openScreen('/profiles/new')}
+                />
+                <View className="my-2 border-t border-border" />
+                <ListRow icon={LogOut} title={t('shell.signOut')} onPress={signOut} className="mt-auto" />
+            </ScrollView>
+        </View>
+    );
+}

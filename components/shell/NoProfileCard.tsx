@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { cn } from 'heroui-native/utils';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { PORTRAITS } from '@/constants/artwork';
+
+const PORTRAIT_LAYOUT = [
+    { source: PORTRAITS.adult, className: 'top-0 left-0 size-16' },
+    { source: PORTRAITS.dog, className: 'top-2 right-0 size-17' },
+    { source: PORTRAITS.school, className: 'bottom-1 left-3 size-15' },
+    { source: PORTRAITS.grandparent, className: 'right-5 bottom-0 size-14' },
+];
+
+export function NoProfileCard(): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <Card className="p-5 pt-8">
+            <EmptyState
+                picture={<PortraitCircle />}
+                title={t('shell.noProfile.title')}
+                message={t('shell.noProfile.message')}
+                action={{
+                    label: t('shell.noProfile.action'),
+                    onPress: () => router.navigate('/profiles/new'),
+                }}
+            />
+        </Card>
+    );
+}
+
+function PortraitCircle(): ReactElement {
+    return (
+        <View aria-hidden className="h-46 w-60 items-center justify-center">
+            <View className="size-38 items-center justify-center rounded-full bg-accent-soft">
+                <Icon icon={UserRoundPlus} color="accent" size={60} />
+            </View>
+            {PORTRAIT_LAYOUT.map(({ source, className }) => (
+                <View
+                    key={className}
+                    className={cn('absolute overflow-hidden rounded-full border-4 border-surface', className)}
+                >
+                    <Image source={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                </View>
+            ))}
+        </View>
+    );
+}

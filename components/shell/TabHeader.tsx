@@ -1,0 +1,31 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import Menu from 'lucide-react-native/icons/menu';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncBanners } from '@/components/sync/SyncBanners';
+import { IconButton } from '@/components/ui/IconButton';
+
+import { Header } from './Header';
+import { ProfileSwitcher } from './ProfileSwitcher';
+import type { AllProfilesOption } from './ProfileSwitcherSheet';
+
+interface TabHeaderProps {
+    title: string;
+    allProfilesOption?: AllProfilesOption;
+}
+
+export function TabHeader({ title, allProfilesOption }: TabHeaderProps): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const openDrawer = (): void => navigation.dispatch(DrawerActions.openDrawer());
+    return (
+        <Header
+            title={title}
+            leading={<IconButton icon={Menu} accessibilityLabel={t('shell.openMenu')} onPress={openDrawer} />}
+            trailing={<ProfileSwitcher allProfilesOption={allProfilesOption} />}
+        >
+            <SyncBanners />
+        </Header>
+    );
+}

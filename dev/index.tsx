@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { AppRoot } from '@/providers/AppRoot';
+
+import { createDevAdapters } from './createDevAdapters';
+import { getDevApiBaseUrl } from './devApiBaseUrl';
+
+const adapters = createDevAdapters();
+const apiBaseUrl = getDevApiBaseUrl();
+
+function DevApp(): ReactElement {
+    return <AppRoot adapters={adapters} apiBaseUrl={apiBaseUrl} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from './useConfirmation';
+import { useShowError } from './useErrorMessage';
+import { useAuthActions } from './useSession';
+import { useUnsentWriteCount } from './useWriteQueue';
+
+/** Returns a function that signs out after a confirmation that warns about unsent writes. */
+export function useSignOut(): () => Promise<void> {
+    const { t } = useTranslation();
+    const requestConfirmation = useConfirmation();
+    const showError = useShowError();
+    const unsentWriteCount = useUnsentWriteCount();
+    const { signOut } = useAuthActions();
+
+    return async () => {
+        const isConfirmed = await requestConfirmation({
+            title: t('shell.signOutTitle'),
+            message:
+                unsentWriteCount > 0
+                    ? t('shell.signOutUnsentMessage', { count: unsentWriteCount })
+                    : t('shell.signOutMessage'),
+            confirmLabel: t('shell.signOut'),
+            isDestructive: unsentWriteCount > 0,
+        });
+        if (isConfirmed) await signOut().catch(showError);
+    };
+}

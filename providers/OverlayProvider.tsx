@@ -1,0 +1,24 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalHost } from 'heroui-native/portal';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmationProvider } from '@/components/feedback/ConfirmationProvider';
+import { OverlayCountContext } from '@/hooks/useOverlayRegistration';
+
+/** Renders sheets above `children`, and dialogs above sheets. */
+export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+    const [overlayCount, setOverlayCount] = useState(0);
+    return (
+        <OverlayCountContext value={setOverlayCount}>
+            <ConfirmationProvider>
+                <BottomSheetModalProvider>
+                    <View aria-hidden={overlayCount > 0} collapsable={false} className="flex-1">
+                        {children}
+                    </View>
+                </BottomSheetModalProvider>
+            </ConfirmationProvider>
+            <PortalHost />
+        </OverlayCountContext>
+    );
+}
