@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from './e2e/support/createPlaywrightConfig';
+
+export default createPlaywrightConfig({ testDir: 'e2e', testMatch: '*.spec.ts' });
