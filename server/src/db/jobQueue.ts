@@ -8,6 +8,8 @@ export interface JobPayloads {
     sendPasswordResetEmail: { userId: string };
     deleteAccount: { userId: string; providerVoiceNames: string[] };
     deleteMediaFiles: { ownerId: string; keys: string[] };
+    refreshSubscription: { userId: string };
+    enqueueDueSubscriptions: Record<string, never>;
     deleteExpiredData: Record<string, never>;
     replyToChat: { ownerId: string; creationId: string };
     generatePageImage: { ownerId: string; pageId: string; imageRequestId: string };

@@ -4,6 +4,7 @@ import type { JobPayloads } from '../db/jobQueue.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteAccount } from '../modules/account/account.jobs.js';
 import { sendPasswordResetEmail } from '../modules/auth/auth.jobs.js';
+import { enqueueDueSubscriptions, refreshSubscription } from '../modules/billing/billing.jobs.js';
 import { replyToChat } from '../modules/chat/chat.jobs.js';
 import { generatePageImage } from '../modules/images/images.jobs.js';
 import { deleteMediaFiles } from '../modules/media/media.jobs.js';
@@ -23,6 +24,8 @@ export const jobHandlers: JobHandlers = {
     sendPasswordResetEmail,
     deleteAccount,
     deleteMediaFiles,
+    refreshSubscription,
+    enqueueDueSubscriptions,
     deleteExpiredData,
     replyToChat,
     generatePageImage,
@@ -38,5 +41,6 @@ export const imageJobNames: JobName[] = ['generatePageImage'];
 
 /** `match` is a cron expression in UTC. */
 export const scheduledJobs: (CronItem & { task: JobName })[] = [
+    { task: 'enqueueDueSubscriptions', match: '*/5 * * * *' },
     { task: 'deleteExpiredData', match: '17 3 * * *' },
 ];

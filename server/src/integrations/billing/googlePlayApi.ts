@@ -48,7 +48,7 @@ async function requestAccessToken({ serviceAccount }: GooglePlayOptions): Promis
     if (!response.ok) {
         throw new PurchaseVerificationError(
             'unavailable',
-            `The service account's token_uri answered with status ${String(response.status)}.`,
+            `The service account's token_uri answered with status ${response.status}.`,
         );
     }
     return tokenResponseSchema.parse(await response.json()).access_token;
@@ -67,7 +67,7 @@ export async function requestPurchasesApi(
     if (!response.ok) {
         throw new PurchaseVerificationError(
             INVALID_TOKEN_STATUSES.includes(response.status) ? 'invalid' : 'unavailable',
-            `Google Play answered with status ${String(response.status)}.`,
+            `Google Play answered with status ${response.status}.`,
         );
     }
     return response;

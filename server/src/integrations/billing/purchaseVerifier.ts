@@ -1,5 +1,6 @@
-export type BillingStore = 'app_store' | 'google_play';
-export type PaidTier = 'standard' | 'voice';
+import type { BillingStore, Tier } from '../../modules/account/account.schemas.js';
+
+export type PaidTier = Exclude<Tier, 'free'>;
 
 /** The state of one subscription, as its store confirmed it. */
 export interface VerifiedPurchase {
