@@ -8,6 +8,7 @@ import { setShareHeaders } from './http/shareHeaders.js';
 import { limits } from './limits.js';
 import { createAccountRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
+import { createBillingRouter } from './modules/billing/billing.routes.js';
 import { createChatRouter } from './modules/chat/chat.routes.js';
 import { createCreationRouter } from './modules/creations/creations.routes.js';
 import { createHealthRouter } from './modules/health/health.routes.js';
@@ -21,6 +22,7 @@ import { createAppLinkRouter } from './modules/shares/appLinks.routes.js';
 import { createShareRouter } from './modules/shares/shares.routes.js';
 import { createSyncRouter } from './modules/sync/sync.routes.js';
 import { createVoiceRouter } from './modules/voices/voices.routes.js';
+import { createWebsiteRouter } from './website/website.routes.js';
 
 export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
     const app = express();
@@ -45,6 +47,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
     app.use(createShareRouter(dependencies));
     app.use(createAppLinkRouter(dependencies));
     app.use(createPrintRouter(dependencies));
+    app.use(createBillingRouter(dependencies));
+    app.use(createWebsiteRouter(dependencies));
 
     app.use(rejectUnknownRoute);
     app.use(handleError);

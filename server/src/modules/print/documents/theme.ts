@@ -6,15 +6,15 @@ const require = createRequire(import.meta.url);
 
 /** In fallback order. Lexend covers Latin only; Noto Sans adds Cyrillic and Greek. */
 const FONT_FILES = {
-    Lexend: '@expo-google-fonts/lexend/500Medium/Lexend_500Medium.ttf',
-    'Noto Sans': '@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf',
-    'Noto Emoji': '@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf',
+    Lexend: require.resolve('@expo-google-fonts/lexend/500Medium/Lexend_500Medium.ttf'),
+    'Noto Sans': require.resolve('@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf'),
+    'Noto Emoji': require.resolve('@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf'),
 };
 
 const MAX_UNBROKEN_WORD_LENGTH = 14;
 
 for (const [family, file] of Object.entries(FONT_FILES)) {
-    Font.register({ family, src: require.resolve(file) });
+    Font.register({ family, src: file });
 }
 
 // Hyphenation hinders early readers, so only a word that may be wider than a card can break.

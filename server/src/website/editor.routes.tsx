@@ -1,0 +1,65 @@
+import { Router } from 'express';
+
+import { idInput } from '../commonSchemas.js';
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
+import { validate } from '../http/validate.js';
+import { approveCreationInput } from '../modules/creations/creations.schemas.js';
+import { approveCreation, saveCreation } from '../modules/creations/creations.service.js';
+import { getLibraryCreation } from '../modules/library/library.service.js';
+import { buildSaveRequest, createEditFormValues, readEditBase } from './editForm.js';
+import { createFormState, createRejectedForm, parseForm, readFormValues } from './forms.js';
+import { EditCreationPage } from './pages/EditCreationPage.js';
+import { sendPage } from './sendPage.js';
+
+export function createEditorPageRouter(dependencies: Dependencies): Router {
+    const router = Router();
+
+    router.get('/library/:id/edit', validate(idInput), async ({ params }, response) => {
+        const creation = await getLibraryCreation(dependencies, response.locals.user, params.id);
+        const form = createFormState(createEditFormValues(creation));
+        sendPage(response, <EditCreationPage creationId={params.id} base={creation} form={form} />);
+    });
+
+    router.post('/library/:id/edit', validate(idInput), async ({ params, body }, response) => {
+        const values = readFormValues(body);
+        const base = readEditBase(values);
+        try {
+            const edit = buildSaveRequest(base, values);
+            const { creation, conflictCopy } = await saveCreation(
+                dependencies,
+                response.locals.actor,
+                params.id,
+                edit,
+            );
+            const query = conflictCopy ? `result=conflict&copyId=${conflictCopy.id}` : 'result=saved';
+            response.redirect(303, `/library/${creation.id}?${query}`);
+        } catch (error) {
+            const form = createRejectedForm(values, error);
+            sendPage(
+                response,
+                <EditCreationPage creationId={params.id} base={base} form={form} />,
+                form.status,
+            );
+        }
+    });
+
+    router.post('/library/:id/approve', validate(idInput), async ({ params, body }, response) => {
+        const { editId, imageKeys = '' } = readFormValues(body);
+        const approval = parseForm(approveCreationInput.body, {
+            editId,
+            imageKeys: imageKeys.split(',').map((key) => key || null),
+        });
+        try {
+            await approveCreation(dependencies, response.locals.actor, params.id, approval);
+            response.redirect(303, `/library/${params.id}?result=approved`);
+        } catch (error) {
+            if (!(error instanceof ApiError && ['stale_edit', 'pages_incomplete'].includes(error.code))) {
+                throw error;
+            }
+            response.redirect(303, `/library/${params.id}?result=${error.code}`);
+        }
+    });
+
+    return router;
+}

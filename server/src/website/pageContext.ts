@@ -1,0 +1,8 @@
+import { createContext } from 'react';
+
+interface PageContextValue {
+    isSignedIn: boolean;
+    csrfToken: string;
+}
+
+export const PageContext = createContext<PageContextValue>({ isSignedIn: false, csrfToken: '' });
