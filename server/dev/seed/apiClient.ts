@@ -3,8 +3,6 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { AuthResponse } from '../../src/modules/auth/auth.schemas.js';
 import type { SyncResponse } from '../../src/modules/sync/sync.schemas.js';
 
-type Method = 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH';
-
 class ResponseError extends Error {
     readonly status: number;
 
@@ -18,10 +16,10 @@ export interface ApiClient {
     user: AuthResponse['user'];
     /** Returns the same UUID for `name` on every run, so that a run finds what an earlier one created. */
     deriveId: (name: string) => string;
-    sendRequest: (method: Method, path: string, body?: object, idempotencyKey?: string) => Promise<Response>;
+    sendRequest: (method: string, path: string, body?: object, idempotencyKey?: string) => Promise<Response>;
 }
 
-async function sendRequest(method: Method, url: string, body?: object, headers = {}): Promise<Response> {
+async function sendRequest(method: string, url: string, body?: object, headers = {}): Promise<Response> {
     const response = await fetch(
         url,
         body instanceof FormData

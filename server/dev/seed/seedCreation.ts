@@ -8,7 +8,7 @@ import type { DemoCreation } from './demoTypes.js';
 import { seedMedia } from './seedMedia.js';
 
 /** The timeout covers the recovery of jobs that a killed server left locked. */
-const POLLING_OPTIONS = { interval: 100, timeout: 120_000 };
+const POLLING_OPTIONS = { interval: 200, timeout: 120_000 };
 
 async function findCreation(client: ApiClient, id: string): Promise<Creation | undefined> {
     const { creations } = await fetchRecords(client);
@@ -58,8 +58,12 @@ async function attachPageMedia(client: ApiClient, creation: Creation, demo: Demo
     }
 }
 
-/** Continues from the stored state, so an interrupted run resumes and a developer's edits are kept. */
-export async function seedCreation(client: ApiClient, profileId: string, demo: DemoCreation): Promise<void> {
+/** Sends the messages that the stored conversation lacks. */
+export async function seedConversation(
+    client: ApiClient,
+    profileId: string,
+    demo: DemoCreation,
+): Promise<void> {
     const creationId = client.deriveId(`creation/${demo.name}`);
     const storedCreation = await findCreation(client, creationId);
     const sentCount = storedCreation?.messages.filter(({ role }) => role === 'user').length ?? 0;
@@ -69,7 +73,14 @@ export async function seedCreation(client: ApiClient, profileId: string, demo: D
         await client.sendRequest('POST', '/chat', { ...message, creationId, profileId });
         await waitUntilIdle(client, creationId);
     }
+}
 
+/** Continues from the stored status, so an interrupted run resumes and a developer's edits are kept. */
+export async function advanceCreation(client: ApiClient, demo: DemoCreation): Promise<void> {
+    const creationId = client.deriveId(`creation/${demo.name}`);
+    if (!(await findCreation(client, creationId))) {
+        return;
+    }
     const creation = await waitUntilIdle(client, creationId);
     if (creation.status === 'drafting' && demo.targetStatus !== 'drafting') {
         await editPages(client, creation, demo);

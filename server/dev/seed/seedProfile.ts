@@ -1,6 +1,6 @@
 import { fetchRecords, ignoreStatus, type ApiClient } from './apiClient.js';
 import type { DemoProfile } from './demoTypes.js';
-import { seedCreation } from './seedCreation.js';
+import { advanceCreation, seedConversation } from './seedCreation.js';
 import { seedMedia } from './seedMedia.js';
 import { seedPlans } from './seedPlans.js';
 
@@ -21,8 +21,12 @@ export async function seedProfile(client: ApiClient, profile: DemoProfile, now: 
             await ignoreStatus(410, client.sendRequest('PUT', `/world-items/${id}`, body));
         }
     }
+    await Promise.all(
+        profile.creations.map((creation) => ignoreStatus(410, seedConversation(client, profileId, creation))),
+    );
+    // One at a time, because the app orders creations by `updatedAt`.
     for (const creation of profile.creations) {
-        await ignoreStatus(410, seedCreation(client, profileId, creation));
+        await advanceCreation(client, creation);
     }
     await seedPlans({ client, profileId, profile }, now);
 }

@@ -4,6 +4,7 @@ const MAX_PHRASE_LENGTH = 80;
 /** Matches "Please write a story about", "Leo is afraid of" and similar words before the subject. */
 const REQUEST_PREFIX_PATTERN =
     /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|(?:afraid|scared) of|struggles with|ha(?:s|ve)(?= an? )|hates|(?:is|are|am)(?= \w+ing\b))\s+/i;
+const SENTENCE_END_PATTERN = /(?<!\b(?:Dr|Mr|Mrs|Ms|St))[.!?]+(?:\s|$)|\n/;
 const SECOND_CLAUSE_PATTERN = /,? (?:but|because|and (?:he|she|they|it|we|I|is|gets|hates))\b.*/is;
 
 export function capitalizeSentences(text: string): string {
@@ -12,7 +13,7 @@ export function capitalizeSentences(text: string): string {
 
 /** Shortens the creator's `text` to a first-person phrase that fits inside a sentence. */
 export function convertToPhrase(text: string, properNames: string[]): string {
-    const firstSentence = text.split(/[.!?](?:\s|$)|\n/).find((sentence) => sentence.trim()) ?? text;
+    const firstSentence = text.split(SENTENCE_END_PATTERN).find((sentence) => sentence.trim()) ?? text;
     const words = firstSentence.trim().split(/\s+/).slice(0, MAX_PHRASE_WORD_COUNT).join(' ');
     const phrase = Array.from(words)
         .slice(0, MAX_PHRASE_LENGTH)
