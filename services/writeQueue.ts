@@ -1,8 +1,9 @@
+import { compact } from 'es-toolkit/array';
 import { limitAsync } from 'es-toolkit/promise';
 import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '@/domain/adapters';
-import { mergeWrites, planAppend } from '@/domain/writes/mergeWrites';
+import { planAppend, rebaseNextSave } from '@/domain/writes/mergeWrites';
 import { isProgressWrite, type QueuedWrite } from '@/domain/writes/queuedWrite';
 import { writeSchema, type Write } from '@/domain/writes/writeSchema';
 import type { Stores } from '@/stores/createStores';
@@ -29,15 +30,6 @@ export function createWriteQueue(stores: Stores, { keyValueStorage, crashReporte
         stores.writeQueue.setState({ entries });
     }
 
-    /** A later save of the same creation is based on the removed one, so it takes over that save's base. */
-    function rollBackEntry(entry: QueuedWrite, superseded: QueuedWrite[]): void {
-        const rebased = getEntries().flatMap((later) => {
-            const write = later.sequence > entry.sequence ? mergeWrites(entry.write, later.write) : null;
-            return write ? [{ ...later, write }] : [];
-        });
-        updateEntries([...superseded, ...rebased.slice(0, 1)], [entry.id]);
-    }
-
     const storeEntry = limitAsync(async (writeId: string): Promise<void> => {
         const entry = findEntry(writeId);
         if (!entry) {
@@ -61,7 +53,7 @@ export function createWriteQueue(stores: Stores, { keyValueStorage, crashReporte
         } catch (error) {
             // Done must work on a full disk, so progress stays in memory and is sent from there.
             if (!isProgressWrite(write)) {
-                rollBackEntry(entry, superseded);
+                updateEntries(compact([...superseded, rebaseNextSave(getEntries(), entry.write)]), [writeId]);
                 throw error;
             }
         }
@@ -110,8 +102,11 @@ export function createWriteQueue(stores: Stores, { keyValueStorage, crashReporte
             }
         },
         discardWrite(writeId) {
-            keyValueStorage.writeBatch(encodeWriteRemovals([writeId])).catch(crashReporter.recordError);
-            updateEntries([], [writeId]);
+            const entry = findEntry(writeId);
+            const rebased = entry && rebaseNextSave(getEntries(), entry.write);
+            const batch = { ...encodeWriteRemovals([writeId]), ...(rebased && encodeQueuedWrite(rebased)) };
+            keyValueStorage.writeBatch(batch).catch(crashReporter.recordError);
+            updateEntries(compact([rebased]), [writeId]);
         },
     };
 }

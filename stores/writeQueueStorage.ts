@@ -2,7 +2,7 @@ import { compact, sortBy } from 'es-toolkit/array';
 
 import type { StorageBatch, StoredEntries } from '@/domain/adapters';
 import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/storedValues';
-import { queuedWriteSchema, type QueuedWrite } from '@/domain/writes/queuedWrite';
+import { isAwaitingResponse, queuedWriteSchema, type QueuedWrite } from '@/domain/writes/queuedWrite';
 
 const WRITE_KEY_PREFIX = `${ACCOUNT_KEY_PREFIX}writes/`;
 
@@ -12,7 +12,7 @@ export function decodeWriteQueue(storedEntries: StoredEntries): QueuedWrite[] {
         .map(([, text]) => decodeStoredValue(text, queuedWriteSchema));
     // Starting a request is not recorded on disk, so any restored write may have reached the server.
     return sortBy(compact(entries), ['sequence']).map((entry) =>
-        entry.status === 'unsent' ? { ...entry, status: 'sent' } : entry,
+        isAwaitingResponse(entry) ? { ...entry, status: 'sent' } : entry,
     );
 }
 

@@ -1,4 +1,4 @@
-import type { QueuedWrite } from '@/domain/writes/queuedWrite';
+import { isContentSave, type QueuedWrite } from '@/domain/writes/queuedWrite';
 import { getTargetId } from '@/domain/writes/writeOrder';
 import type { Write } from '@/domain/writes/writeSchema';
 
@@ -44,7 +44,8 @@ function getPageId(write: Write): string | null {
 export function planAppend(queue: QueuedWrite[], write: Write): Append {
     const related = queue.filter((entry) => getTargetId(entry.write) === getTargetId(write));
     const previous = related.at(-1);
-    if (previous?.status === 'failed' || (previous?.status === 'unsent' && previous === queue.at(-1))) {
+    const isCorrection = previous?.status === 'failed' && isContentSave(write);
+    if (isCorrection || (previous?.status === 'unsent' && previous === queue.at(-1))) {
         const mergedWrite = mergeWrites(previous.write, write);
         if (mergedWrite) {
             return { write: mergedWrite, superseded: [previous] };
@@ -57,4 +58,16 @@ export function planAppend(queue: QueuedWrite[], write: Write): Append {
             getPageId(entry.write) === getPageId(write),
     );
     return { write, superseded };
+}
+
+/** Returns the save that is based on `removed`, moved to the base of `removed`, which is never sent. */
+export function rebaseNextSave(queue: QueuedWrite[], removed: Write): QueuedWrite | null {
+    if (removed.type !== 'saveCreation') {
+        return null;
+    }
+    const next = queue.find(
+        ({ write }) => write.type === 'saveCreation' && write.body.baseEditId === removed.body.editId,
+    );
+    const write = next && mergeWrites(removed, next.write);
+    return write ? { ...next, write } : null;
 }

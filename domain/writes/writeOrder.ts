@@ -1,6 +1,6 @@
 import { getActivityMediaKeys } from '@/domain/mediaKeys';
 import { getPlanDayKey } from '@/domain/planDays';
-import { isAwaitingResponse, type QueuedWrite } from '@/domain/writes/queuedWrite';
+import { isAwaitingResponse, isContentSave, type QueuedWrite } from '@/domain/writes/queuedWrite';
 import type { Write } from '@/domain/writes/writeSchema';
 
 /** Returns the id of the record, or the media key, that `write` changes. */
@@ -37,13 +37,13 @@ function getDependencyIds(write: Write): string[] {
     }
 }
 
-/** Returns the writes to send, in order, without those that depend on a failed write. */
+/** Returns the writes to send, in order, without those that depend on a failed save or upload. */
 export function getSendableWrites(queue: QueuedWrite[]): QueuedWrite[] {
     const blockedIds = new Set<string>();
     const sendableWrites: QueuedWrite[] = [];
     for (const entry of queue) {
         const targetId = getTargetId(entry.write);
-        if (entry.status === 'failed') {
+        if (entry.status === 'failed' && (isContentSave(entry.write) || entry.write.type === 'uploadMedia')) {
             blockedIds.add(targetId);
         } else if (isAwaitingResponse(entry)) {
             if ([targetId, ...getDependencyIds(entry.write)].some((id) => blockedIds.has(id))) {
