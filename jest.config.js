@@ -33,6 +33,7 @@ const nativeConfig = {
     setupFilesAfterEnv: [
         ...commonConfig.setupFilesAfterEnv,
         '<rootDir>/__tests__/support/setup/nativeModules.ts',
+        '<rootDir>/__tests__/support/setup/libraryWarnings.ts',
     ],
     transformIgnorePatterns: [
         `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,

@@ -146,6 +146,18 @@ describe('a write that fails with another 4xx', () => {
         expect(getTodayTitles(app.server.getData())).toEqual(['Lunch']);
     });
 
+    it('does not keep consent from being withdrawn', async () => {
+        const app = await startApp();
+        app.server.failNextRequest('PATCH /account', { status: 403, code: 'tier_required' });
+        await app.services.accountActions.updateAccount({ defaultVoiceId: 'cloned' });
+        await flushPromises();
+
+        await app.services.accountActions.updateAccount({ hasAiConsent: false });
+        await flushPromises();
+
+        expect(app.server.getRequests('PATCH /account').at(-1)?.body).toEqual({ hasAiConsent: false });
+    });
+
     it('holds back a write that depends on it', async () => {
         const app = await startApp();
         app.server.failNextRequest('POST /media', { status: 415, code: 'unsupported_media' });

@@ -3,8 +3,17 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import type { getMockContext } from 'expo-router/testing-library';
 
+import { nativeAudio } from '@/__tests__/support/nativeAudio';
+
 // A busy CI machine can take seconds to render a screen for the first time.
 configure({ asyncUtilTimeout: 10_000 });
+
+// The phone has these two in place of Node's, and libraries detect them when they load.
+Object.assign(globalThis, {
+    XMLHttpRequest: jest.requireActual<{ default: unknown }>('react-native/Libraries/Network/XMLHttpRequest')
+        .default,
+    FormData: jest.requireActual<{ default: unknown }>('react-native/Libraries/Network/FormData').default,
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 
@@ -53,6 +62,28 @@ jest.mock('expo-linking', () => ({
     createURL: (path: string) => `dayleaf://${path}`,
     getLinkingURL: jest.fn(),
 }));
+
+jest.mock(
+    'expo-audio/build/AudioModule',
+    () => jest.requireActual<{ nativeAudio: object }>('../nativeAudio').nativeAudio,
+);
+
+beforeEach(() => {
+    nativeAudio.players = [];
+    nativeAudio.recorders = [];
+});
+
+jest.mock('expo-video', () => jest.requireActual<object>('./expoVideo'));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+// The preset imitates Expo Go, which expo-notifications refuses; the app is a development build.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 
 // `require.context` exists only in Metro.
 jest.mock('@/providers/routeContext', () => ({
