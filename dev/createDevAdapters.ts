@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createBrowserMediaFileStorage } from '@/dev/adapters/browserMediaFileStorage';
 import { createBrowserSharing } from '@/dev/adapters/browserSharing';
 import { createBrowserKeyValueStorage, createBrowserTokenStorage } from '@/dev/adapters/browserStorage';
+import { BrowserTimePicker } from '@/dev/adapters/BrowserTimePicker';
 import { createFakePush, type FakePush } from '@/dev/adapters/fakePush';
 import type { Adapters, DeviceAdapters } from '@/domain/adapters';
 import { createDeviceAdapters } from '@/native/createDeviceAdapters';
@@ -18,6 +19,7 @@ function createBrowserAdapters(): DeviceAdapters {
         keyValueStorage: createBrowserKeyValueStorage(),
         mediaFileStorage: createBrowserMediaFileStorage(),
         sharing: createBrowserSharing(),
+        TimePicker: BrowserTimePicker,
     };
 }
 

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 /** Encrypted storage for one value: the serialized session tokens. */
 export interface TokenStorage {
     read: () => Promise<string | null>;
@@ -74,12 +76,22 @@ export interface CrashReporter {
     recordError: (error: unknown) => void;
 }
 
+/** Times are `HH:mm`. An inline picker calls `onChange`; a dialog ends with `onConfirm` or `onCancel`. */
+export interface TimePickerProps {
+    time: string;
+    onChange: (time: string) => void;
+    onConfirm: (time: string) => void;
+    onCancel: () => void;
+}
+
 /** The adapters that need only the phone. */
 export interface DeviceAdapters {
     tokenStorage: TokenStorage;
     keyValueStorage: KeyValueStorage;
     mediaFileStorage: MediaFileStorage;
     sharing: Sharing;
+    /** Mounted only while a time is being picked. */
+    TimePicker: ComponentType<TimePickerProps>;
 }
 
 export interface Adapters extends DeviceAdapters {

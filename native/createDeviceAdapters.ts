@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/domain/adapters';
 import { createSqliteKeyValueStorage } from '@/native/keyValueStorage';
 import { createMediaFileStorage } from '@/native/mediaFileStorage';
 import { createSystemSharing } from '@/native/sharing';
+import { TimePicker } from '@/native/TimePicker';
 import { createSecureTokenStorage } from '@/native/tokenStorage';
 
 export function createDeviceAdapters(): DeviceAdapters {
@@ -10,5 +11,6 @@ export function createDeviceAdapters(): DeviceAdapters {
         keyValueStorage: createSqliteKeyValueStorage(),
         mediaFileStorage: createMediaFileStorage(),
         sharing: createSystemSharing(),
+        TimePicker,
     };
 }

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { buildUser, PASSWORD, STOCK_VOICES } from '@/__tests__/support/factories';
 import { createMemoryStorage, type MemoryDisk, type RunInProcess } from '@/__tests__/support/memoryStorage';
 import { createAxiosAdapter, type SendRequest } from '@/__tests__/support/memoryTransport';
+import { TextTimePicker } from '@/__tests__/support/TextTimePicker';
 import { createFakePush } from '@/dev/adapters/fakePush';
 import type { DevAdapters } from '@/dev/createDevAdapters';
 import { createMemoryServer, type MemoryServer } from '@/dev/memoryServer/createMemoryServer';
@@ -47,6 +48,7 @@ export function createTestPhone(server: MemoryServer): TestPhone {
                 shareLink: jest.fn(() => Promise.resolve()),
                 sharePdf: jest.fn(() => Promise.resolve()),
             },
+            TimePicker: TextTimePicker,
             crashReporter: { recordError: jest.fn() },
         };
     }
