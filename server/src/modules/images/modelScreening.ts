@@ -46,7 +46,9 @@ export async function screenScene(
     }
 
     if (isKnownPersonalCare || reply.category === 'personal_care') {
-        const phrases = filterObjectPhrases([reply.setting, ...reply.objects], names);
+        const otherPeople = scene.mentionedItems.filter((item) => item.kind === 'person');
+        const personNames = [person.name, ...otherPeople.map((item) => item.label)];
+        const phrases = filterObjectPhrases([reply.setting, ...reply.objects], personNames);
         if (phrases.length === 0) {
             throw new AiError('invalid_response', 'The screening reply has no usable setting or objects');
         }

@@ -1,5 +1,5 @@
 import type { ReferenceSubject } from '../../integrations/ai/prompts/image.prompt.js';
-import { findLabelIndex } from '../creations/labelPattern.js';
+import { findLabelIndex } from '../creations/labelMatching.js';
 
 export interface ReferenceImage extends ReferenceSubject {
     photoKey: string;

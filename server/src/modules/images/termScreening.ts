@@ -1,5 +1,5 @@
 import type { ScreeningReply } from '../../integrations/ai/prompts/screening.prompt.js';
-import { findLabelIndex } from '../creations/labelPattern.js';
+import { findLabelIndex } from '../creations/labelMatching.js';
 import {
     HARMLESS_PHRASES,
     NUDITY_TERMS,

@@ -1,13 +1,9 @@
-import { createLabelPattern } from '../creations/labelPattern.js';
+import { replaceLabel } from '../creations/labelMatching.js';
 
-/** Returns the text to synthesize: `text` with each mention of `name` replaced by `namePronunciation`. */
+/** Returns the text to synthesize. The displayed text keeps the spelling of `name`. */
 export function applyNamePronunciation(
     text: string,
     { name, namePronunciation }: { name: string; namePronunciation: string | null },
 ): string {
-    if (namePronunciation === null) {
-        return text;
-    }
-    // A replacer function keeps `$&` and similar sequences in `namePronunciation` literal.
-    return text.normalize('NFC').replace(createLabelPattern(name), () => namePronunciation);
+    return namePronunciation === null ? text : replaceLabel(text, name, namePronunciation);
 }

@@ -40,6 +40,8 @@ export async function trimSample(bytes: Buffer, contentType: string): Promise<Pr
             input,
             output,
             trim: { end: MAX_SAMPLE_SECONDS },
+            // Encoder delay gives the first packet a negative timestamp, and Node has no encoder to re-encode it.
+            copy: { shiftTolerance: Infinity },
             tags: {},
             showWarnings: false,
         });
