@@ -1,22 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { AiError } from '../../src/integrations/ai/ai.errors.js';
-import type { AssistantInput } from '../../src/integrations/ai/prompts/assistant.prompt.js';
 import { generateAssistantReply } from '../../src/modules/chat/assistant.js';
-import { buildOutlineReply, QUESTION_REPLY } from './modelReplies.js';
+import { ASSISTANT_INPUT, buildOutlineReply, QUESTION_REPLY } from './assistantFixtures.js';
 
 const FLAGGED_OUTLINE = buildOutlineReply(['I must use soap.', 'I dry my hands.']);
-
-const input: AssistantInput = {
-    allowedReplyKinds: ['outline'],
-    remainingQuestionCount: 0,
-    requestedType: 'routine',
-    profile: { name: 'Sam', pronouns: null, age: null, supportNotes: null },
-    worldItems: [],
-    conversation: [{ role: 'user', text: 'Washing hands' }],
-    currentOutline: null,
-    correction: null,
-};
 
 /** Returns or throws each of `outputs` in turn. */
 function createAiStub(...outputs: (string | AiError)[]) {
@@ -43,7 +31,7 @@ describe('reply validation', () => {
     ])('names %s in the repair request', async (_description, output, expectedProblem) => {
         const ai = createAiStub(output, buildOutlineReply());
 
-        await generateAssistantReply(ai, input);
+        await generateAssistantReply(ai, ASSISTANT_INPUT);
 
         expect(ai.completeChat.mock.lastCall[0].data.correction.problems).toEqual([
             expect.stringContaining(expectedProblem),
@@ -53,7 +41,7 @@ describe('reply validation', () => {
     it('fails when the repaired reply is invalid too', async () => {
         const ai = createAiStub('{', '{', buildOutlineReply());
 
-        await expect(generateAssistantReply(ai, input)).rejects.toThrow('after one repair attempt');
+        await expect(generateAssistantReply(ai, ASSISTANT_INPUT)).rejects.toThrow('after one repair attempt');
     });
 
     it('keeps the first three distinct suggested answers', async () => {
@@ -61,7 +49,10 @@ describe('reply validation', () => {
             buildOutlineReply([], { kind: 'question', suggestedAnswers: ['a', ' a', '', 'b', 'c', 'd'] }),
         );
 
-        const reply = await generateAssistantReply(ai, { ...input, allowedReplyKinds: ['question'] });
+        const reply = await generateAssistantReply(ai, {
+            ...ASSISTANT_INPUT,
+            allowedReplyKinds: ['question'],
+        });
 
         expect(reply.suggestedAnswers).toEqual(['a', 'b', 'c']);
     });
@@ -69,7 +60,10 @@ describe('reply validation', () => {
 
 describe('revision of a flagged outline', () => {
     it('returns the revised outline', async () => {
-        const reply = await generateAssistantReply(createAiStub(FLAGGED_OUTLINE, buildOutlineReply()), input);
+        const reply = await generateAssistantReply(
+            createAiStub(FLAGGED_OUTLINE, buildOutlineReply()),
+            ASSISTANT_INPUT,
+        );
 
         expect(reply.pages[0].text).toBe('I use soap.');
     });
@@ -77,7 +71,7 @@ describe('revision of a flagged outline', () => {
     it('is requested once when hints remain', async () => {
         const ai = createAiStub(FLAGGED_OUTLINE, FLAGGED_OUTLINE, buildOutlineReply());
 
-        await generateAssistantReply(ai, input);
+        await generateAssistantReply(ai, ASSISTANT_INPUT);
 
         expect(ai.completeChat).toHaveBeenCalledTimes(2);
     });
@@ -87,7 +81,7 @@ describe('revision of a flagged outline', () => {
         ['fails', new AiError('unavailable', 'status 500')],
         ['has more hints', buildOutlineReply(['You must use soap.', 'I always dry my hands.'])],
     ])('keeps the first outline when the revision %s', async (_description, revision) => {
-        const reply = await generateAssistantReply(createAiStub(FLAGGED_OUTLINE, revision), input);
+        const reply = await generateAssistantReply(createAiStub(FLAGGED_OUTLINE, revision), ASSISTANT_INPUT);
 
         expect(reply.pages[0].text).toBe('I must use soap.');
     });
@@ -95,7 +89,7 @@ describe('revision of a flagged outline', () => {
     it("is not requested for the creator's own wording", async () => {
         const ai = createAiStub(FLAGGED_OUTLINE);
 
-        await generateAssistantReply(ai, { ...input, currentOutline: JSON.parse(FLAGGED_OUTLINE) });
+        await generateAssistantReply(ai, { ...ASSISTANT_INPUT, currentOutline: JSON.parse(FLAGGED_OUTLINE) });
 
         expect(ai.completeChat).toHaveBeenCalledTimes(1);
     });

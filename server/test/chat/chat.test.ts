@@ -13,7 +13,7 @@ import {
 } from '../support/creationFactories.js';
 import { createProfile, createWorldItem } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { buildOutlineReply, QUESTION_REPLY } from './modelReplies.js';
+import { buildOutlineReply, QUESTION_REPLY } from './assistantFixtures.js';
 
 const server = await setUpTestServer();
 

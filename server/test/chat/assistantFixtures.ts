@@ -1,4 +1,15 @@
-import type { AssistantReply } from '../../src/integrations/ai/prompts/assistant.prompt.js';
+import type { AssistantInput, AssistantReply } from '../../src/integrations/ai/prompts/assistant.prompt.js';
+
+export const ASSISTANT_INPUT: AssistantInput = {
+    allowedReplyKinds: ['outline'],
+    remainingQuestionCount: 0,
+    requestedType: 'routine',
+    profile: { name: 'Sam', pronouns: null, age: null, supportNotes: null },
+    worldItems: [],
+    conversation: [{ role: 'user', text: 'Washing hands' }],
+    currentOutline: null,
+    correction: null,
+};
 
 export function buildOutlineReply(
     texts = ['I use soap.', 'I dry my hands.'],
