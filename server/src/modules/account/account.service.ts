@@ -7,6 +7,7 @@ import { shares, type UserRow, users, voices } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { verifyPassword } from '../auth/auth.service.js';
 import { endAllSessions } from '../auth/sessions.service.js';
+import { enqueueAccountNarration } from '../narration/narration.service.js';
 import { serializeUser } from './account.records.js';
 import type { UpdateAccountRequest, User } from './account.schemas.js';
 import { resolveVoiceSelection } from './voiceSelection.js';
@@ -26,6 +27,9 @@ export async function updateAccount(
                 .where(eq(users.id, user.id))
                 .returning(),
         );
+        if (request.defaultVoiceId || request.hasAiConsent) {
+            await enqueueAccountNarration(tx, user.id);
+        }
         return serializeUser(updatedUser, config);
     });
 }

@@ -9,8 +9,11 @@ import { limits } from '../../limits.js';
 import { resolveVoiceSelection } from '../account/voiceSelection.js';
 import { getOwnedMedia } from '../media/media.service.js';
 import { listMediaKeys, releaseMedia } from '../media/mediaCleanup.js';
+import { enqueueAccountNarration } from '../narration/narration.service.js';
 import { getOwnedProfile, serializeProfile } from './profiles.records.js';
 import type { Profile, SaveProfileRequest } from './profiles.schemas.js';
+
+const NARRATION_FIELDS = ['name', 'namePronunciation', 'defaultVoiceId'] as const;
 
 export async function saveProfile(
     { db }: Dependencies,
@@ -45,7 +48,12 @@ export async function saveProfile(
             .values({ id: profileId, ownerId, ...values })
             .onConflictDoUpdate({ target: profiles.id, set: values, setWhere: eq(profiles.ownerId, ownerId) })
             .returning();
-        return serializeProfile(requireRecord(row, 'profile'));
+        const profile = requireRecord(row, 'profile');
+
+        if (storedProfile && NARRATION_FIELDS.some((field) => storedProfile[field] !== profile[field])) {
+            await enqueueAccountNarration(tx, ownerId);
+        }
+        return serializeProfile(profile);
     });
 }
 
