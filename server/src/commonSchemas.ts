@@ -50,9 +50,11 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 /** The input of a route that takes only `:id`. */
 export const idInput = { params: idParamsSchema };
-export const dateSchema = z.iso.date().refine(hasSupportedYear, 'The year must be from 1900 to 2999');
+export const dateSchema = z.iso
+    .date({ abort: true })
+    .refine(hasSupportedYear, 'The year must be from 1900 to 2999');
 export const timestampSchema = z.iso
-    .datetime({ offset: true })
+    .datetime({ offset: true, abort: true })
     .refine(hasSupportedYear, 'The year must be from 1900 to 2999');
 export const nameSchema = createLineSchema(limits.nameMaxLength).min(1);
 export const titleSchema = createLineSchema(limits.titleMaxLength).min(1);

@@ -16,11 +16,14 @@ export function convertToApiError(error: unknown): ApiError {
     if (error instanceof AiError) {
         return new ApiError('ai_unavailable', 'The AI service could not complete the request.');
     }
+    if (error instanceof SyntaxError && 'status' in error) {
+        return new ApiError('validation_failed', 'The request body is not a valid JSON object.');
+    }
     switch (error instanceof Error && 'status' in error ? error.status : undefined) {
         case 400:
         case 412:
         case 415:
-            return new ApiError('validation_failed', 'The request is malformed.');
+            return new ApiError('validation_failed', 'The URL, a header or the body encoding is invalid.');
         case 404:
             return new ApiError('not_found', 'The file does not exist.');
         case 413:

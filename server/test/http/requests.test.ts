@@ -6,11 +6,11 @@ import { setUpTestServer } from '../support/testServer.js';
 const server = await setUpTestServer({ env: { PROCESS_ROLE: 'api', REGISTRATIONS_PER_HOUR: '1' } });
 
 describe('a request', () => {
-    it('with malformed JSON is a 400', async () => {
+    it('with malformed JSON is a 400 that names the cause', async () => {
         const response = await server.api.post('/auth/login').type('json').send('{"email":');
 
         expect(response.status).toBe(400);
-        expect(response.body.code).toBe('validation_failed');
+        expect(response.body.message).toBe('The request body is not a valid JSON object.');
     });
 
     it('with an oversized body is a 413 that names the limit', async () => {
