@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { createSilentWav } from '../../dev/fake-ai/minimalRenderers.js';
+import { insertClonedVoice } from '../account/insertClonedVoice.js';
+import {
+    createActivity,
+    createProfile,
+    createWorldItem,
+    insertApprovedCreation,
+    uploadMedia,
+} from '../support/factories.js';
+import type { TestServer } from '../support/testServer.js';
+
+const videoBytes = await readFile(new URL('../fixtures/videoWithLocation.mov', import.meta.url));
+const sampleBytes = await createSilentWav(26);
+
+export type ExampleAccount = Awaited<ReturnType<typeof createExampleAccount>>;
+
+/** Creates an account with one record of each type. */
+export async function createExampleAccount(server: TestServer) {
+    const user = await server.createUser({ tier: 'voice' });
+    const { id: profileId, photoKey } = await createProfile(user);
+    const creation = await insertApprovedCreation(user, profileId, {
+        type: 'routine',
+        pageTexts: ['Wet my hands.', 'Dry my hands.'],
+    });
+    const { body: share } = await user.api
+        .post('/shares')
+        .send({ id: randomUUID(), creationId: creation.id })
+        .expect(201);
+    const draftId = randomUUID();
+    const messageId = randomUUID();
+    await user.api
+        .post('/chat')
+        .send({ creationId: draftId, messageId, profileId, type: 'story', text: 'A haircut' })
+        .expect(202);
+
+    const ids = {
+        profileId,
+        photoKey,
+        draftId,
+        messageId,
+        creationId: creation.id,
+        pageId: creation.pages[0].id,
+        shareId: share.id,
+        worldItemId: (await createWorldItem(user, profileId, { photoKeys: [photoKey] })).id,
+        activityId: (await createActivity(user, profileId)).id,
+        voiceId: (await insertClonedVoice(server, user)).id,
+        videoKey: await uploadMedia(user, videoBytes),
+        sampleKey: await uploadMedia(user, sampleBytes),
+    };
+    await server.waitForJobs();
+    return { user, ids, creation, shareToken: share.token };
+}
