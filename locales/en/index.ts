@@ -18,6 +18,7 @@ import share from './share.json';
 import shell from './shell.json';
 import sync from './sync.json';
 import voice from './voice.json';
+import voicePicker from './voicePicker.json';
 
 export default {
     account,
@@ -40,4 +41,5 @@ export default {
     shell,
     sync,
     voice,
+    voicePicker,
 };
