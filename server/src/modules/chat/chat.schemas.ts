@@ -6,7 +6,6 @@ import { describeJsonResponse, describeRequest, describeUploadRequest } from '..
 import { limits } from '../../limits.js';
 
 export const requestedTypeSchema = z.enum(['story', 'routine', 'auto']).meta({ id: 'RequestedType' });
-export type RequestedType = z.infer<typeof requestedTypeSchema>;
 
 export const chatMessageSchema = z
     .object({

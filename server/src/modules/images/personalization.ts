@@ -1,7 +1,7 @@
 import type { ReferenceSubject } from '../../integrations/ai/prompts/image.prompt.js';
 import { findLabelIndex } from '../creations/labelMatching.js';
 
-export interface ReferenceImage extends ReferenceSubject {
+interface ReferenceImage extends ReferenceSubject {
     photoKey: string;
 }
 
