@@ -34,6 +34,7 @@ function createLayerConfig([filePattern, forbiddenLayers]) {
 module.exports = defineConfig(
     globalIgnores(['server/', 'generated/', '**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/']),
     expoConfig,
+    { settings: { 'import/internal-regex': '^@/' } },
     {
         files: ['**/*.{ts,tsx}'],
         extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
@@ -59,7 +60,6 @@ module.exports = defineConfig(
                 'error',
                 {
                     groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-                    pathGroups: [{ pattern: '@/**', group: 'internal' }],
                     alphabetize: { order: 'asc', caseInsensitive: true },
                     'newlines-between': 'always',
                 },
