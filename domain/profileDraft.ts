@@ -1,0 +1,34 @@
+import { differenceBy, differenceWith } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { PhotoSelection } from '@/domain/photoSelection';
+import type { Profile, WorldItem } from '@/domain/records';
+
+export interface WorldItemDraft extends Pick<WorldItem, 'id' | 'kind' | 'label'> {
+    relation: string;
+    photos: PhotoSelection[];
+}
+
+/** A validated profile that is not saved yet. Optional text that was left out is an empty string. */
+export interface ProfileDraft extends Pick<
+    Profile,
+    'name' | 'birthYear' | 'defaultVoiceId' | 'playerSettings'
+> {
+    photo: PhotoSelection;
+    pronouns: string;
+    defaultOutfit: string;
+    supportNotes: string;
+    namePronunciation: string;
+    worldItems: WorldItemDraft[];
+}
+
+/** `initialItems` are those that the editor opened with, so another device's later changes are left alone. */
+export function diffWorldItems(
+    initialItems: WorldItemDraft[],
+    items: WorldItemDraft[],
+): { changedItems: WorldItemDraft[]; deletedItems: WorldItemDraft[] } {
+    return {
+        changedItems: differenceWith(items, initialItems, isEqual),
+        deletedItems: differenceBy(initialItems, items, ({ id }) => id),
+    };
+}
