@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { TodayPlanCard } from '@/components/plan/TodayPlanCard';
 import { NoProfileCard } from '@/components/shell/NoProfileCard';
 import { ProfileGate } from '@/components/shell/ProfileGate';
 import { TabHeader } from '@/components/shell/TabHeader';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
                 {(profile) => (
                     <ScreenScrollView refreshControl={<SyncRefreshControl />}>
                         <Greeting />
+                        <TodayPlanCard profile={profile} />
                         <CreateCard profile={profile} />
                         <RecentCreations profile={profile} />
                     </ScreenScrollView>

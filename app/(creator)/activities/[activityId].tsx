@@ -1,0 +1,1 @@
+export { ActivityEditorScreen as default } from '@/components/plan/editor/ActivityEditorScreen';

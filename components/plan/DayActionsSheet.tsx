@@ -1,0 +1,69 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import type { PlanDayRef } from '@/domain/planDays';
+import type { Activity } from '@/domain/records';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useShowError } from '@/hooks/useErrorMessage';
+import { usePlanActions } from '@/hooks/usePlanDays';
+
+import { formatPlanDate } from './formatPlanDate';
+
+interface DayActionsSheetProps extends SheetProps {
+    day: PlanDayRef;
+    activities: Activity[];
+    onRepeat: () => void;
+}
+
+export function DayActionsSheet({
+    isOpen,
+    onClose,
+    day,
+    activities,
+    onRepeat,
+}: DayActionsSheetProps): ReactElement {
+    const { t } = useTranslation();
+    const { resetPlanDay } = usePlanActions();
+    const requestConfirmation = useConfirmation();
+    const showError = useShowError();
+    const hasProgress = activities.some(
+        ({ completedAt, chosenOptionId }) => completedAt !== null || chosenOptionId !== null,
+    );
+
+    async function confirmReset(): Promise<void> {
+        onClose();
+        const isConfirmed = await requestConfirmation({
+            title: t('plan.day.resetTitle'),
+            message: t('plan.day.resetMessage'),
+            confirmLabel: t('plan.day.resetConfirm'),
+            isDestructive: true,
+        });
+        if (isConfirmed) await resetPlanDay(day).catch(showError);
+    }
+
+    return (
+        <Sheet isOpen={isOpen} onClose={onClose} title={formatPlanDate(day.date)}>
+            <List>
+                <ListRow
+                    icon={Repeat}
+                    tone="accent"
+                    title={t('plan.repeat.title')}
+                    description={t('plan.day.repeatDescription')}
+                    onPress={onRepeat}
+                />
+                <ListRow
+                    icon={RotateCcw}
+                    title={t('plan.day.reset')}
+                    description={t('plan.day.resetDescription')}
+                    isDisabled={!hasProgress}
+                    onPress={confirmReset}
+                />
+            </List>
+        </Sheet>
+    );
+}

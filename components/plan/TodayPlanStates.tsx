@@ -1,0 +1,138 @@
+import { compact } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { formatTime } from '@/components/ui/formatTime';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { shiftDate } from '@/domain/planDates';
+import type { PlanDayRef } from '@/domain/planDays';
+import { summarizePlan } from '@/domain/planSummary';
+import type { Activity } from '@/domain/records';
+import { usePlanDay } from '@/hooks/usePlanDays';
+import { useStartPlayerMode } from '@/hooks/usePlayerMode';
+
+import { ActivityPicture } from './ActivityPicture';
+
+export function EmptyDay(): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <>
+            <Headline
+                picture={<IconTile icon={CalendarDays} size="large" />}
+                title={t('plan.empty.title')}
+                message={t('plan.card.emptyMessage')}
+            />
+            <Button
+                variant="secondary"
+                icon={Plus}
+                label={t('plan.card.planToday')}
+                onPress={() => router.navigate('/plan')}
+            />
+        </>
+    );
+}
+
+interface UnfinishedDayProps {
+    day: PlanDayRef;
+    currentActivity: Activity;
+    nextActivity: Activity | undefined;
+    hasStarted: boolean;
+}
+
+export function UnfinishedDay({
+    day,
+    currentActivity,
+    nextActivity,
+    hasStarted,
+}: UnfinishedDayProps): ReactElement {
+    const { t } = useTranslation();
+    const startPlayerMode = useStartPlayerMode();
+    const { title, time } = currentActivity;
+    const badgeParts = compact([
+        t(hasStarted ? 'plan.status.now' : 'plan.card.first'),
+        time && formatTime(time),
+    ]);
+    return (
+        <>
+            <Touchable onPress={() => router.navigate('/plan')}>
+                <Headline
+                    picture={
+                        <ActivityPicture activity={currentActivity} className="size-23 rounded-[20px]" />
+                    }
+                    badge={<Badge tone="accent" label={badgeParts.join(' · ')} />}
+                    title={title}
+                    message={
+                        nextActivity
+                            ? t('plan.card.next', { title: nextActivity.title })
+                            : t('plan.card.last')
+                    }
+                />
+            </Touchable>
+            <Button
+                icon={Play}
+                label={t(hasStarted ? 'plan.card.continue' : 'plan.card.start')}
+                onPress={() => startPlayerMode({ kind: 'plan', ...day })}
+            />
+        </>
+    );
+}
+
+export function FinishedDay({ day }: { day: PlanDayRef }): ReactElement {
+    const { t } = useTranslation();
+    const tomorrow = shiftDate(day.date, 1);
+    const { currentActivity: firstActivity } = summarizePlan(
+        usePlanDay(day.profileId, tomorrow)?.activities ?? [],
+    );
+    return (
+        <>
+            <Headline
+                picture={<IconTile icon={Check} tone="success" size="large" />}
+                title={t('plan.card.finishedTitle')}
+                message={
+                    firstActivity
+                        ? t('plan.card.tomorrowFirst', { title: firstActivity.title })
+                        : t('plan.card.tomorrowEmpty')
+                }
+            />
+            <Button
+                variant="secondary"
+                label={t(firstActivity ? 'plan.card.seeTomorrow' : 'plan.card.planTomorrow')}
+                onPress={() => router.navigate({ pathname: '/plan', params: { date: tomorrow } })}
+            />
+        </>
+    );
+}
+
+interface HeadlineProps {
+    picture: ReactNode;
+    badge?: ReactNode;
+    title: string;
+    message: string;
+}
+
+function Headline({ picture, badge, title, message }: HeadlineProps): ReactElement {
+    return (
+        <View className="flex-row items-center gap-3.5">
+            {picture}
+            <View className="flex-1 gap-0.5">
+                {badge}
+                <Text variant="heading" numberOfLines={2}>
+                    {title}
+                </Text>
+                <Text variant="secondary" numberOfLines={2}>
+                    {message}
+                </Text>
+            </View>
+        </View>
+    );
+}

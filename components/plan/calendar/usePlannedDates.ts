@@ -1,0 +1,8 @@
+import { usePlanDays } from '@/hooks/usePlanDays';
+
+/** Returns the dates on which `profileId` has at least one activity. */
+export function usePlannedDates(profileId: string): string[] {
+    return usePlanDays(profileId)
+        .filter(({ activities }) => activities.length > 0)
+        .map(({ date }) => date);
+}

@@ -1,0 +1,80 @@
+import { xor } from 'es-toolkit/array';
+import { cn } from 'heroui-native/utils';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getWeekday, listWeekDates } from '@/domain/planDates';
+import { SCHOOL_WEEKDAYS } from '@/domain/planReuse';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
+
+import { WEEKDAY_MAX_FONT_SCALE } from '../calendar/DayCell';
+import { formatPlanDate } from '../formatPlanDate';
+
+interface WeekdayPickerProps {
+    sourceDate: string;
+    weekdays: number[];
+    onChange: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({ sourceDate, weekdays, onChange }: WeekdayPickerProps): ReactElement {
+    const { t } = useTranslation();
+    const weekDates = listWeekDates(sourceDate, useFirstWeekday());
+    const presets = [
+        { value: SCHOOL_WEEKDAYS, label: t('plan.repeat.schoolWeek') },
+        { value: weekDates.map(getWeekday), label: t('plan.repeat.everyDay') },
+        {
+            value: [getWeekday(sourceDate)],
+            label: t('plan.repeat.sameWeekday', { weekday: formatPlanDate(sourceDate, 'EEEE') }),
+        },
+    ];
+    const selectedPreset = presets.find(({ value }) => xor(value, weekdays).length === 0);
+
+    return (
+        <View className="gap-2">
+            <ChipGroup
+                label={t('plan.repeat.weekdays')}
+                options={presets}
+                value={selectedPreset?.value ?? weekdays}
+                onChange={onChange}
+            />
+            <View className="flex-row gap-0.5">
+                {weekDates.map((date) => {
+                    const isSelected = weekdays.includes(getWeekday(date));
+                    return (
+                        <Touchable
+                            key={date}
+                            role="checkbox"
+                            aria-checked={isSelected}
+                            aria-label={formatPlanDate(date, 'EEEE')}
+                            onPress={() => onChange(xor(weekdays, [getWeekday(date)]))}
+                            className={cn(
+                                'flex-1 items-center gap-1 rounded-[20px] py-2.5',
+                                isSelected ? 'bg-accent' : 'bg-surface-muted',
+                            )}
+                        >
+                            <Text
+                                variant="caption"
+                                maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
+                                className={cn('font-medium', isSelected && 'text-accent-foreground')}
+                            >
+                                {formatPlanDate(date, 'EEE')}
+                            </Text>
+                            <Icon
+                                icon={isSelected ? Check : Plus}
+                                color={isSelected ? 'accent-foreground' : 'muted'}
+                                size={16}
+                            />
+                        </Touchable>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Activity, ActivityContent, PlanDay } from '@/domain/records';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useShowError } from '@/hooks/useErrorMessage';
+import { usePlanActions } from '@/hooks/usePlanDays';
+
+interface ActivityCommands {
+    openEditor: (mode: 'edit' | 'replace') => void;
+    moveActivity: (offset: number) => void;
+    markNotDone: () => void;
+    updateActivity: (changes: Partial<ActivityContent>) => void;
+    confirmDeletion: () => Promise<void>;
+}
+
+/** Returns the commands of an activity's sheet. Each one calls `closeSheet` first. */
+export function useActivityCommands(
+    planDay: PlanDay,
+    activity: Activity,
+    closeSheet: () => unknown,
+): ActivityCommands {
+    const { t } = useTranslation();
+    const actions = usePlanActions();
+    const requestConfirmation = useConfirmation();
+    const showError = useShowError();
+
+    return {
+        openEditor(mode) {
+            closeSheet();
+            router.navigate({ pathname: `/activities/${activity.id}`, params: { date: planDay.date, mode } });
+        },
+        moveActivity(offset) {
+            closeSheet();
+            const activityIds = planDay.activities.map(({ id }) => id).filter((id) => id !== activity.id);
+            activityIds.splice(activity.order + offset, 0, activity.id);
+            actions.reorderActivities(planDay, activityIds).catch(showError);
+        },
+        markNotDone() {
+            closeSheet();
+            void actions.reopenActivity(planDay, activity.id);
+            if (activity.chosenOptionId) void actions.chooseOption(planDay, activity.id, null);
+        },
+        updateActivity(changes) {
+            closeSheet();
+            actions
+                .saveActivity(planDay, activity.id, { title: activity.title, ...changes })
+                .catch(showError);
+        },
+        async confirmDeletion() {
+            closeSheet();
+            const isConfirmed = await requestConfirmation({
+                title: t('plan.actions.deleteTitle', { title: activity.title }),
+                message: t('plan.actions.deleteMessage'),
+                confirmLabel: t('common.delete'),
+                cancelLabel: t('plan.actions.keep'),
+                isDestructive: true,
+            });
+            if (isConfirmed) await actions.deleteActivity(planDay, activity.id).catch(showError);
+        },
+    };
+}

@@ -1,0 +1,60 @@
+import { uniqBy } from 'es-toolkit/array';
+import { deburr } from 'es-toolkit/string';
+
+import type { Creation, WorldItem } from '@/domain/records';
+
+export interface LabeledPicture {
+    id: string;
+    label: string;
+    imageKey: string;
+    /** Normalized once, so that a keystroke only compares strings. */
+    searchText: string;
+}
+
+function normalizeSearchText(text: string): string {
+    return deburr(text).toLowerCase();
+}
+
+/** Returns the first picture of each approved creation, with the creation's id. */
+export function listCreationCovers(creations: Creation[]): LabeledPicture[] {
+    return creations.flatMap(({ id, approvedContent }) => {
+        const imageKey = approvedContent?.pages[0]?.imageKey;
+        if (!imageKey) return [];
+        return {
+            id,
+            label: approvedContent.title,
+            imageKey,
+            searchText: normalizeSearchText(approvedContent.title),
+        };
+    });
+}
+
+function listWorldItemPictures({ label, relation, photoKeys }: WorldItem): LabeledPicture[] {
+    const searchText = normalizeSearchText(`${label} ${relation ?? ''}`);
+    return photoKeys.map((imageKey) => ({ id: imageKey, label, imageKey, searchText }));
+}
+
+function listApprovedPictures({ approvedContent }: Creation): LabeledPicture[] {
+    if (!approvedContent) return [];
+    return approvedContent.pages.map(({ text, imageKey }) => ({
+        id: imageKey,
+        label: text,
+        imageKey,
+        searchText: normalizeSearchText(`${approvedContent.title} ${text}`),
+    }));
+}
+
+/** A duplicate shares its pictures with the original, and each is listed once. */
+export function listProfilePictures(worldItems: WorldItem[], creations: Creation[]): LabeledPicture[] {
+    const pictures = [
+        ...worldItems.flatMap(listWorldItemPictures),
+        ...creations.flatMap(listApprovedPictures),
+    ];
+    return uniqBy(pictures, ({ imageKey }) => imageKey);
+}
+
+/** Returns the pictures whose text contains every word of `query`. */
+export function searchPictures(pictures: LabeledPicture[], query: string): LabeledPicture[] {
+    const terms = normalizeSearchText(query).split(/\s+/);
+    return pictures.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+}
