@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackScreenOptions } from '@/components/shell/useStackScreenOptions';
+import { useIsPlayerModeActive, useReturnFromPlayerMode } from '@/hooks/usePlayerMode';
 import { useSession } from '@/hooks/useSession';
 import { useUser } from '@/hooks/useUser';
 import { InterfaceProvider } from '@/providers/InterfaceProvider';
@@ -10,18 +11,28 @@ export default function RootLayout(): ReactElement {
     const screenOptions = useStackScreenOptions();
     const isSignedIn = useSession().status === 'signed_in';
     const hasAcceptedDisclaimer = useUser()?.hasAcceptedDisclaimer ?? false;
+    const isPlayerModeActive = useIsPlayerModeActive();
+    useReturnFromPlayerMode();
 
     return (
         <InterfaceProvider>
             <Stack screenOptions={screenOptions}>
-                <Stack.Protected guard={isSignedIn && hasAcceptedDisclaimer}>
-                    <Stack.Screen name="(creator)" />
+                <Stack.Protected guard={isPlayerModeActive}>
+                    <Stack.Screen name="player" options={{ gestureEnabled: false }} />
                 </Stack.Protected>
-                <Stack.Protected guard={isSignedIn && !hasAcceptedDisclaimer}>
-                    <Stack.Screen name="consent" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                    <Stack.Screen name="(auth)" />
+                {/* Every other root route must be listed here, or a link could open it in Player mode. */}
+                <Stack.Protected guard={!isPlayerModeActive}>
+                    <Stack.Protected guard={isSignedIn && hasAcceptedDisclaimer}>
+                        <Stack.Screen name="(creator)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={isSignedIn && !hasAcceptedDisclaimer}>
+                        <Stack.Screen name="consent" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!isSignedIn}>
+                        <Stack.Screen name="(auth)" />
+                    </Stack.Protected>
+                    <Stack.Screen name="+not-found" />
+                    <Stack.Screen name="_sitemap" />
                 </Stack.Protected>
             </Stack>
         </InterfaceProvider>

@@ -25,6 +25,11 @@ export function getProgressKey(profileId: string, subjectId: string): string {
     return `${profileId}/${subjectId}`;
 }
 
+/** Keeps browsing a creation in My stories from moving the step of the same creation underneath. */
+export function getMyStorySubjectId(creationId: string): string {
+    return `my-stories/${creationId}`;
+}
+
 export function updateProgress(
     { progressByKey }: ProgressState,
     key: string,

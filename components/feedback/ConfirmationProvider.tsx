@@ -11,12 +11,14 @@ import {
     type ConfirmationRequest,
     type RequestConfirmation,
 } from '@/hooks/useConfirmation';
+import { useIsPlayerModeActive } from '@/hooks/usePlayerMode';
 
 interface PendingConfirmation extends ConfirmationRequest {
     resolve: (isConfirmed: boolean) => void;
 }
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
+    const isPlayerModeActive = useIsPlayerModeActive();
     const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
 
     const requestConfirmation = useCallback<RequestConfirmation>((request) => {
@@ -32,7 +34,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
     return (
         <ConfirmationContext value={requestConfirmation}>
             {children}
-            {pendingConfirmation && (
+            {pendingConfirmation && !isPlayerModeActive && (
                 <ConfirmationDialog request={pendingConfirmation} onAnswer={handleAnswer} />
             )}
         </ConfirmationContext>
@@ -44,7 +46,7 @@ interface ConfirmationDialogProps {
     onAnswer: (isConfirmed: boolean) => void;
 }
 
-function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProps): ReactElement {
+export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProps): ReactElement {
     const { t } = useTranslation();
     const { height } = useWindowDimensions();
     useOverlayRegistration(true);

@@ -1,0 +1,20 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+
+import { SecondaryButton } from './frame/PlayerButtons';
+
+export function MyStoriesButton(): ReactElement {
+    const { t } = useTranslation();
+    const { openMyStories } = usePlayerSessionActions();
+    return (
+        <SecondaryButton
+            tone="story"
+            icon={BookOpen}
+            label={t('player.myStories.title')}
+            onPress={openMyStories}
+        />
+    );
+}

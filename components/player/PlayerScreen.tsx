@@ -1,0 +1,53 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { hasNarration } from '@/domain/tiers';
+import { usePersistedState, usePersistedStore } from '@/hooks/usePersistedStore';
+import { useProfile } from '@/hooks/useProfiles';
+import { useTier } from '@/hooks/useUser';
+import { playerProgressStore, playerStore } from '@/stores/playerStore';
+
+import { BreakButton } from './BreakButton';
+import { Gate } from './gate/Gate';
+import { PlaybackProvider } from './PlaybackProvider';
+import { PlayerContent } from './PlayerContent';
+
+/** Player mode is the only screen in the history, so an unhandled Back would close the app. */
+function useBlockAndroidBack(): void {
+    useEffect(() => {
+        if (Platform.OS !== 'android') return undefined;
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+        return () => subscription.remove();
+    }, []);
+}
+
+export function PlayerScreen(): ReactElement {
+    const session = usePersistedState(playerStore, (state) => state.session);
+    const progressStore = usePersistedStore(playerProgressStore);
+    const profile = useProfile(session?.target.profileId);
+    const canPlayStoredAudio = hasNarration(useTier());
+    // Android rejects the deactivation once its activity has been destroyed.
+    useKeepAwake('player-mode', { suppressDeactivateWarnings: true });
+    useBlockAndroidBack();
+
+    return (
+        <PlaybackProvider
+            isPlayerMode
+            profile={profile}
+            canPlayStoredAudio={canPlayStoredAudio}
+            progressStore={progressStore}
+        >
+            <Screen>
+                {session && (
+                    <View className="flex-1">
+                        <BreakButton />
+                        <PlayerContent session={session} />
+                        <Gate />
+                    </View>
+                )}
+            </Screen>
+        </PlaybackProvider>
+    );
+}

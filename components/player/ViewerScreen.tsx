@@ -1,0 +1,99 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { StackHeader } from '@/components/shell/Header';
+import { navigateBack } from '@/components/shell/navigateBack';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, ScreenColumn } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Creation } from '@/domain/records';
+import { hasNarration } from '@/domain/tiers';
+import { useCreation } from '@/hooks/useCreations';
+import { usePlaybackContent } from '@/hooks/usePlayback';
+import { useStartPlayerMode } from '@/hooks/usePlayerMode';
+import { useProfile } from '@/hooks/useProfiles';
+import { useFirstSyncStatus } from '@/hooks/useSyncStatus';
+import { useTier } from '@/hooks/useUser';
+
+import { ContentViewer } from './ContentViewer';
+
+function ViewerActions({ creation: { id, profileId } }: { creation: Creation }): ReactElement {
+    const { t } = useTranslation();
+    const startPlayerMode = useStartPlayerMode();
+    return (
+        <View className="-mr-2 flex-row items-center gap-1">
+            <IconButton
+                icon={Pencil}
+                iconSize={22}
+                accessibilityLabel={t('common.edit')}
+                // A Viewer left in the history would keep showing the content from before the edit.
+                onPress={() => router.replace(`/creations/${id}/edit`)}
+            />
+            <Touchable
+                onPress={() => startPlayerMode({ kind: 'creation', profileId, creationId: id })}
+                className="h-12 justify-center"
+            >
+                <View className="h-10 flex-row items-center gap-1.5 rounded-full bg-accent-soft px-3.5">
+                    <Icon icon={LockKeyhole} color="accent" size={18} />
+                    <Text maxFontSizeMultiplier={1.15} className="font-medium text-sm text-accent">
+                        {t('player.viewer.startPlayerMode')}
+                    </Text>
+                </View>
+            </Touchable>
+        </View>
+    );
+}
+
+function ViewerSkeleton(): ReactElement {
+    return (
+        <Screen>
+            <StackHeader dismissal="close" />
+            <ScreenColumn className="px-3 pt-6">
+                <Skeleton>
+                    <SkeletonBlock className="aspect-square w-full rounded-4xl" />
+                    <SkeletonBlock className="mx-2 h-7" />
+                    <SkeletonBlock className="mx-2 h-7 w-2/3" />
+                </Skeleton>
+            </ScreenColumn>
+        </Screen>
+    );
+}
+
+export function ViewerScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { creationId, preview } = useLocalSearchParams<{ creationId: string; preview?: string }>();
+    const creation = useCreation(creationId);
+    const approvedContent = usePlaybackContent(creationId);
+    const isLoading = useFirstSyncStatus() === 'pending';
+    const viewerProps = {
+        profile: useProfile(creation?.profileId),
+        canPlayStoredAudio: hasNarration(useTier()),
+        onClose: navigateBack,
+    };
+
+    if (preview === 'true' && creation && creation.pages.length > 0) {
+        return <ContentViewer content={creation} title={t('player.viewer.preview')} {...viewerProps} />;
+    }
+    if (approvedContent) {
+        const actions = creation && <ViewerActions creation={creation} />;
+        return (
+            <ContentViewer
+                key={creationId}
+                content={approvedContent}
+                title=""
+                actions={actions}
+                {...viewerProps}
+            />
+        );
+    }
+    if (creation) return <Redirect href={`/creations/${creationId}/edit`} />;
+    return isLoading ? <ViewerSkeleton /> : <NotFoundScreen />;
+}

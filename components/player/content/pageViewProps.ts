@@ -1,0 +1,10 @@
+import type { PlaybackPage } from '@/domain/playbackContent';
+
+export interface PageViewProps {
+    pages: PlaybackPage[];
+    currentPage: PlaybackPage;
+    progressKey: string;
+    onNext: () => void;
+    /** Omitted when there is nothing to go back to. */
+    onPrevious?: () => void;
+}

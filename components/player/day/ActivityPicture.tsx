@@ -1,0 +1,48 @@
+import { cn } from 'heroui-native/utils';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useThemeColor } from '@/components/ui/theme';
+
+import { PlaybackImage } from '../frame/PlaybackImage';
+
+interface ActivityPictureProps extends Pick<ComponentProps<typeof PlaybackImage>, 'placeholder'> {
+    imageKey: string | null;
+    size: number;
+    isCrossedOut?: boolean;
+}
+
+export function ActivityPicture({
+    imageKey,
+    size,
+    isCrossedOut = false,
+    placeholder = { icon: Sun, tone: 'accent' },
+}: ActivityPictureProps): ReactElement {
+    return (
+        <View className="overflow-hidden rounded-2xl bg-surface">
+            <PlaybackImage
+                mediaKey={imageKey}
+                placeholder={{ ...placeholder, iconSize: size * 0.45 }}
+                className={cn(isCrossedOut && 'opacity-60')}
+                style={{ width: size, height: size }}
+            />
+            {isCrossedOut && (
+                <View testID="crossed-out-picture" className="absolute inset-0 items-center justify-center">
+                    <CrossMark size={size} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+/** Thin and corner to corner, so that the picture underneath can still be recognized. */
+function CrossMark({ size }: { size: number }): ReactElement {
+    const color = useThemeColor('foreground');
+    return (
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+            <Path d="M14 14 86 86M86 14 14 86" stroke={color} strokeWidth={6} strokeLinecap="round" />
+        </Svg>
+    );
+}

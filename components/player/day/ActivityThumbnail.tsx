@@ -1,0 +1,51 @@
+import Circle from 'lucide-react-native/icons/circle';
+import Star from 'lucide-react-native/icons/star';
+import Triangle from 'lucide-react-native/icons/triangle';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
+import type { Activity } from '@/domain/records';
+
+import { PlaybackImage } from '../frame/PlaybackImage';
+import { ActivityPicture } from './ActivityPicture';
+
+/** By option index. Options without a picture differ in shape, so they can be told apart without reading. */
+export const OPTION_PLACEHOLDERS = [
+    { icon: Circle, tone: 'accent', iconSize: 16 },
+    { icon: Triangle, tone: 'success', iconSize: 16 },
+    { icon: Star, tone: 'story', iconSize: 16 },
+] as const;
+
+interface ActivityThumbnailProps {
+    activity: Activity;
+    size: number;
+    isCrossedOut?: boolean;
+}
+
+/** The picture that stands for `activity`: its own, its chosen option's, or a slice of each open option. */
+export function ActivityThumbnail({ activity, size, isCrossedOut }: ActivityThumbnailProps): ReactElement {
+    const { choiceOptions, chosenOptionId } = activity;
+    if (isCrossedOut || !isAwaitingChoice(activity)) {
+        return (
+            <ActivityPicture
+                imageKey={getActivityLabel(activity).imageKey}
+                size={size}
+                isCrossedOut={isCrossedOut}
+                placeholder={OPTION_PLACEHOLDERS[choiceOptions.findIndex(({ id }) => id === chosenOptionId)]}
+            />
+        );
+    }
+    return (
+        <View className="flex-row gap-0.5 overflow-hidden rounded-2xl" style={{ width: size, height: size }}>
+            {choiceOptions.map(({ id, imageKey }, index) => (
+                <PlaybackImage
+                    key={id}
+                    mediaKey={imageKey}
+                    placeholder={OPTION_PLACEHOLDERS[index]}
+                    className="flex-1"
+                />
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,40 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+
+import type { PlanDayRef } from '@/domain/planDays';
+import { getPlayerDay } from '@/domain/playerDay';
+import { useActivityCompletion } from '@/hooks/useActivityCompletion';
+import { usePlanActions, usePlanDay } from '@/hooks/usePlanDays';
+import { usePlayback } from '@/hooks/usePlayback';
+
+import { ActiveDay } from './ActiveDay';
+import { FinishedDay } from './FinishedDay';
+
+interface DayPlayerProps {
+    dayRef: PlanDayRef;
+    undoableActivityId: string | null;
+}
+
+export function DayPlayer({ dayRef, undoableActivityId }: DayPlayerProps): ReactElement {
+    const { settings } = usePlayback();
+    const { chooseOption } = usePlanActions();
+    const { undoCompletion } = useActivityCompletion(dayRef);
+    const activities = usePlanDay(dayRef.profileId, dayRef.date)?.activities ?? [];
+    const day = getPlayerDay(activities, settings.dayVisibility);
+    const { currentActivity } = day;
+
+    /** Undo takes back the current activity's choice first, and then the last Done. */
+    function getUndoHandler(): (() => void) | undefined {
+        if (currentActivity?.chosenOptionId) return () => void chooseOption(dayRef, currentActivity.id, null);
+        const activity = activities.find(({ id }) => id === undoableActivityId);
+        return activity?.completedAt ? () => undoCompletion(activity.id) : undefined;
+    }
+
+    const dayProps = { day, weekday: format(parseISO(dayRef.date), 'EEEE'), onUndo: getUndoHandler() };
+    return currentActivity ? (
+        <ActiveDay dayRef={dayRef} activity={currentActivity} {...dayProps} />
+    ) : (
+        <FinishedDay activities={activities} {...dayProps} />
+    );
+}

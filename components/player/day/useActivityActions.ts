@@ -1,0 +1,45 @@
+import type { PlanDayRef } from '@/domain/planDays';
+import { getProgressKey } from '@/domain/playerProgress';
+import type { Activity, ChoiceOption } from '@/domain/records';
+import { useActivityCompletion } from '@/hooks/useActivityCompletion';
+import { useCreation } from '@/hooks/useCreations';
+import { useSpeakText } from '@/hooks/useNarration';
+import { usePlanActions } from '@/hooks/usePlanDays';
+import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { playLightHaptic } from '@/native/haptics';
+
+export interface ActivityActions {
+    progressKey: string;
+    /** Null unless the activity links to a creation that can be played. */
+    openCreation: (() => void) | null;
+    completeActivity: () => void;
+    skipActivity: () => void;
+    chooseOption: (option: ChoiceOption) => void;
+}
+
+export function useActivityActions(dayRef: PlanDayRef, activity: Activity): ActivityActions {
+    const { settings } = usePlayback();
+    const { chooseOption } = usePlanActions();
+    const { openActivity } = usePlayerSessionActions();
+    const { completeActivity } = useActivityCompletion(dayRef);
+    const speakText = useSpeakText();
+    const creation = useCreation(activity.creationId);
+
+    return {
+        progressKey: getProgressKey(dayRef.profileId, activity.id),
+        openCreation: creation?.approvedContent
+            ? () => openActivity({ date: dayRef.date, activityId: activity.id, creationId: creation.id })
+            : null,
+        completeActivity() {
+            playLightHaptic();
+            completeActivity(activity.id);
+        },
+        skipActivity: () => completeActivity(activity.id, { isSkipped: true }),
+        chooseOption(option) {
+            // The choice is always said aloud. Automatic narration says it as the activity's new title.
+            if (settings.narrationMode === 'tap') speakText(option.title);
+            void chooseOption(dayRef, activity.id, option.id);
+        },
+    };
+}

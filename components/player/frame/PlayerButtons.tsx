@@ -1,0 +1,120 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import Square from 'lucide-react-native/icons/square';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { createTapDebounce } from '@/domain/tapDebounce';
+import type { NarrationControl } from '@/hooks/useNarration';
+import { usePlayback } from '@/hooks/usePlayback';
+
+const SHORT_LABEL_LENGTH = 6;
+
+const MAIN_BUTTON_VARIANTS = {
+    accent: { background: 'bg-accent', text: 'text-accent-foreground', color: 'accent-foreground' },
+    success: { background: 'bg-success', text: 'text-accent-foreground', color: 'accent-foreground' },
+    soft: { background: 'bg-accent-soft', text: 'text-accent', color: 'accent' },
+} as const;
+
+export interface PlayerAction {
+    label: string;
+    icon: LucideIcon;
+    onPress: () => void;
+}
+
+export interface MainButtonProps extends PlayerAction {
+    variant?: keyof typeof MAIN_BUTTON_VARIANTS;
+}
+
+/** The footer's large button. It ignores repeated taps, also those that began on the previous screen. */
+export function MainButton({ label, icon, onPress, variant = 'accent' }: MainButtonProps): ReactElement {
+    const { registerTap } = usePlayback();
+    const { background, text, color } = MAIN_BUTTON_VARIANTS[variant];
+    const isShort = label.length <= SHORT_LABEL_LENGTH;
+    return (
+        <Touchable
+            aria-label={label}
+            onPress={() => {
+                if (registerTap()) onPress();
+            }}
+            className={cn(
+                'h-22 flex-1 flex-row items-center justify-center gap-2.5 rounded-4xl px-3',
+                background,
+            )}
+        >
+            <Icon icon={icon} color={color} size={isShort ? 36 : 28} />
+            <Text
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+                className={cn('shrink font-semibold', isShort ? 'text-[28px]/9' : 'text-[22px]/7', text)}
+            >
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function SecondaryButton({ label, icon, onPress, tone }: PlayerAction & { tone: Tone }): ReactElement {
+    const { registerTap } = usePlayback();
+    const { background, text } = TONE_CLASS_NAMES[tone];
+    return (
+        <Touchable
+            aria-label={label}
+            onPress={() => {
+                if (registerTap()) onPress();
+            }}
+            className={cn(
+                'min-h-16 flex-row items-center justify-center gap-2.5 rounded-3xl px-6 py-2',
+                background,
+            )}
+        >
+            <Icon icon={icon} color={tone} size={28} />
+            <Text className={cn('shrink font-semibold text-xl', text)}>{label}</Text>
+        </Touchable>
+    );
+}
+
+/** Stays in its position, dimmed, when `onPress` is omitted. */
+export function UndoButton({ onPress }: { onPress?: () => void }): ReactElement {
+    const { t } = useTranslation();
+    // Its own debounce, so that a mistaken Done can be undone at once.
+    const [registerTap] = useState(createTapDebounce);
+    return (
+        <IconButton
+            icon={Undo2}
+            color="muted"
+            iconSize={32}
+            accessibilityLabel={t('player.undo')}
+            isDisabled={!onPress}
+            onPress={() => {
+                if (registerTap()) onPress?.();
+            }}
+            className="size-18 bg-surface-muted"
+        />
+    );
+}
+
+export function ListenButton({
+    isPlaying,
+    toggleNarration,
+    className,
+}: NarrationControl & { className?: string }): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <IconButton
+            icon={isPlaying ? Square : Volume2}
+            color="accent"
+            iconSize={isPlaying ? 26 : 32}
+            accessibilityLabel={t(isPlaying ? 'player.stopListening' : 'player.listen')}
+            onPress={toggleNarration}
+            className={cn('size-16 bg-accent-soft', className)}
+        />
+    );
+}
