@@ -1,17 +1,13 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionBanner } from '@/components/feedback/PermissionBanner';
-import { FieldError } from '@/components/ui/FieldError';
-import { List } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { requestPermission } from '@/native/permissions';
-import { pickPhoto, type PhotoSource } from '@/native/photoPicker';
+import { pickPhoto } from '@/native/photoPicker';
 
-interface PhotoSourceListProps {
+import { MediaSourceList } from './MediaSourceList';
+
+interface PhotoSourceSheetProps extends SheetProps, PropsWithChildren {
+    title: string;
     onPick: (fileUri: string) => unknown;
 }
 
@@ -22,7 +18,9 @@ export function PhotoSourceSheet({
     title,
     onPick,
     children,
-}: PropsWithChildren<SheetProps & PhotoSourceListProps & { title: string }>): ReactElement {
+}: PhotoSourceSheetProps): ReactElement {
+    const { t } = useTranslation();
+
     function handlePick(fileUri: string): void {
         onPick(fileUri);
         onClose();
@@ -30,47 +28,8 @@ export function PhotoSourceSheet({
 
     return (
         <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-            <PhotoSourceList onPick={handlePick} />
+            <MediaSourceList cameraLabel={t('media.takePhoto')} pickFile={pickPhoto} onPick={handlePick} />
             {children}
         </Sheet>
-    );
-}
-
-function PhotoSourceList({ onPick }: PhotoSourceListProps): ReactElement {
-    const { t } = useTranslation();
-    const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
-    const [hasFailed, setHasFailed] = useState(false);
-
-    async function handleSelect(source: PhotoSource): Promise<void> {
-        setHasFailed(false);
-        try {
-            const isGranted = await requestPermission(source);
-            setDeniedSource(isGranted ? null : source);
-            const fileUri = isGranted ? await pickPhoto(source) : null;
-            if (fileUri) onPick(fileUri);
-        } catch {
-            setHasFailed(true);
-        }
-    }
-
-    return (
-        <>
-            {deniedSource && <PermissionBanner kind={deniedSource} />}
-            {hasFailed && <FieldError message={t('errors.unsupported_media')} />}
-            <List>
-                <ListRow
-                    icon={Camera}
-                    tone="accent"
-                    title={t('media.takePhoto')}
-                    onPress={() => handleSelect('camera')}
-                />
-                <ListRow
-                    icon={Images}
-                    tone="accent"
-                    title={t('media.chooseFromGallery')}
-                    onPress={() => handleSelect('gallery')}
-                />
-            </List>
-        </>
     );
 }

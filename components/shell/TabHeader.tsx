@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanners } from '@/components/sync/SyncBanners';
@@ -12,10 +12,12 @@ import type { AllProfilesOption } from './ProfileSwitcherSheet';
 
 interface TabHeaderProps {
     title: string;
+    /** An icon button, shown before the profile chip. */
+    action?: ReactNode;
     allProfilesOption?: AllProfilesOption;
 }
 
-export function TabHeader({ title, allProfilesOption }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, action, allProfilesOption }: TabHeaderProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const openDrawer = (): void => navigation.dispatch(DrawerActions.openDrawer());
@@ -23,7 +25,12 @@ export function TabHeader({ title, allProfilesOption }: TabHeaderProps): ReactEl
         <Header
             title={title}
             leading={<IconButton icon={Menu} accessibilityLabel={t('shell.openMenu')} onPress={openDrawer} />}
-            trailing={<ProfileSwitcher allProfilesOption={allProfilesOption} />}
+            trailing={
+                <>
+                    {action}
+                    <ProfileSwitcher allProfilesOption={allProfilesOption} />
+                </>
+            }
         >
             <SyncBanners />
         </Header>
