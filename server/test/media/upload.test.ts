@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { BufferSource, Input, MP4 } from 'mediabunny';
+import { BufferSource, Input, MP4, WEBM } from 'mediabunny';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -84,12 +84,18 @@ describe('POST /media with a video', () => {
         expect(body.includes('+48.8577')).toBe(false);
     });
 
-    it('keeps its video and audio tracks', async () => {
-        const { body } = await uploadAndDownload(await readFixture('videoWithLocation.mov'));
+    it.each(['videoWithLocation.mov', 'videoWithOpus.webm'])(
+        'keeps both tracks of %s',
+        async (fixtureName) => {
+            const { body } = await uploadAndDownload(await readFixture(fixtureName));
 
-        const tracks = await new Input({ source: new BufferSource(body), formats: [MP4] }).getTracks();
-        expect(tracks.map((track) => track.type)).toEqual(['video', 'audio']);
-    });
+            const tracks = await new Input({
+                source: new BufferSource(body),
+                formats: [MP4, WEBM],
+            }).getTracks();
+            expect(tracks.map((track) => track.type)).toEqual(['video', 'audio']);
+        },
+    );
 
     it('rejects more than 60 seconds', async () => {
         const response = await postMedia(await readFixture('video61Seconds.mp4'));

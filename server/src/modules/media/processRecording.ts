@@ -70,6 +70,8 @@ async function processVideo(input: Input, sourceBytes: Buffer): Promise<Processe
         output,
         tracks: 'primary',
         tags: {},
+        // An audio track can start before zero. There is no encoder here, so it must be shifted to be kept.
+        copy: { shiftTolerance: Infinity },
         showWarnings: false,
     });
     if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
