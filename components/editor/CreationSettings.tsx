@@ -1,0 +1,75 @@
+import { upperFirst } from 'es-toolkit/string';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
+import { getSharedOutfit } from '@/domain/pageEditing';
+import { resolveVoiceId } from '@/domain/personalization';
+import type { Creation, Profile } from '@/domain/records';
+import { useCreationActions } from '@/hooks/useCreations';
+import { useShowError } from '@/hooks/useErrorMessage';
+import { useUser } from '@/hooks/useUser';
+import { useVoices } from '@/hooks/useVoices';
+
+import { SharedOutfitSheet } from './sheets/SharedOutfitSheet';
+
+/** The voice and the outfit of the whole creation. */
+export function CreationSettings({
+    creation,
+    profile,
+}: {
+    creation: Creation;
+    profile: Profile;
+}): ReactElement {
+    const { t } = useTranslation();
+    const { saveCreation } = useCreationActions();
+    const showError = useShowError();
+    const user = useUser();
+    const voices = useVoices();
+    const [openSheetName, setOpenSheetName] = useState<'voice' | 'outfit' | null>(null);
+    const outfit = upperFirst(
+        getSharedOutfit(creation.pages) ?? profile.defaultOutfit ?? t('editor.outfit.chip'),
+    );
+
+    function getVoiceName(voiceId: string | null): string | undefined {
+        const voice = user && voices.find(({ id }) => id === resolveVoiceId({ voiceId }, profile, user));
+        return voice?.kind === 'cloned' ? t('voicePicker.ownVoice') : voice?.name;
+    }
+
+    function saveVoice(voiceId: string | null): void {
+        saveCreation(creation.id, () => ({ voiceId })).catch(showError);
+    }
+
+    return (
+        <View className="flex-row flex-wrap gap-x-2">
+            <Chip
+                icon={AudioLines}
+                label={t('editor.voice', { name: getVoiceName(creation.voiceId) })}
+                onPress={() => setOpenSheetName('voice')}
+            />
+            <Chip
+                icon={Shirt}
+                label={outfit}
+                accessibilityLabel={`${t(`editor.${creation.type}.sharedOutfit`)}: ${outfit}`}
+                onPress={() => setOpenSheetName('outfit')}
+            />
+            <VoicePickerSheet
+                isOpen={openSheetName === 'voice'}
+                onClose={() => setOpenSheetName(null)}
+                selectedVoiceId={creation.voiceId}
+                onSelect={saveVoice}
+                defaultOption={{ voiceName: getVoiceName(null), onSelect: () => saveVoice(null) }}
+            />
+            <SharedOutfitSheet
+                isOpen={openSheetName === 'outfit'}
+                onClose={() => setOpenSheetName(null)}
+                creation={creation}
+                profile={profile}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openCreation } from '@/components/creations/openCreation';
+import { Banner } from '@/components/feedback/Banner';
+import { ConflictBanner } from '@/components/sync/ConflictBanner';
+import type { Creation, Profile } from '@/domain/records';
+import { willUseFreeCreation } from '@/domain/tiers';
+import { useConflictNotices } from '@/hooks/useConflictNotices';
+import { useCreation } from '@/hooks/useCreations';
+import { useUser } from '@/hooks/useUser';
+
+export function EditorNotices({ creation, profile }: { creation: Creation; profile: Profile }): ReactElement {
+    const { t } = useTranslation();
+    const user = useUser();
+    const { name } = profile;
+    const isUncountedCopy =
+        creation.status !== 'drafting' && user !== null && willUseFreeCreation(user, creation);
+
+    return (
+        <>
+            {creation.status === 'failed' && (
+                <Banner
+                    tone="danger"
+                    icon={CircleAlert}
+                    title={t('editor.notices.failedTitle')}
+                    message={t('editor.notices.failedMessage')}
+                />
+            )}
+            {creation.conflictSourceId === null ? <ConflictBanner /> : <ConflictCopyBanner copy={creation} />}
+            {isUncountedCopy && (
+                <Banner tone="accent" icon={Sparkles} message={t('editor.notices.copyQuota')} />
+            )}
+            {creation.approvedContent && (
+                <Banner
+                    tone="success"
+                    icon={CircleCheck}
+                    title={t('editor.notices.approvedTitle')}
+                    message={t('editor.notices.approvedMessage', { name })}
+                />
+            )}
+            {creation.pages.some((page) => page.isPersonalCare && page.imageSource === 'generated') && (
+                <Banner tone="muted" icon={ShieldCheck} message={t('chat.outline.personalCare', { name })} />
+            )}
+        </>
+    );
+}
+
+function ConflictCopyBanner({ copy }: { copy: Creation }): ReactElement {
+    const { t } = useTranslation();
+    const source = useCreation(copy.conflictSourceId);
+    const notice = useConflictNotices().find((candidate) => candidate.copy.id === copy.id);
+
+    // The other screens announce a copy only until it has been opened.
+    useEffect(() => notice?.dismiss(), [notice]);
+
+    return (
+        <Banner
+            tone="story"
+            icon={Copy}
+            title={t('creations.conflictCopy')}
+            message={t('editor.notices.conflictMessage')}
+            action={
+                source
+                    ? { label: t('editor.notices.openOther'), onPress: () => openCreation(source) }
+                    : undefined
+            }
+        />
+    );
+}
