@@ -28,7 +28,7 @@ export interface PdfFile {
 /** Keeps the letters and digits of `title`, and at most 60 of them, which every file system accepts. */
 function createFileName(title: string): string {
     const words = title
-        .replace(/['’]/g, '')
+        .replace(/['’\p{Variation_Selector}]/gu, '')
         .replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' ')
         .trim();
     return `${/^.{1,60}/u.exec(words)?.[0].trim() ?? 'Dayleaf'}.pdf`;

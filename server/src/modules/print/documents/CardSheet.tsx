@@ -15,6 +15,9 @@ interface CardSheetProps {
 
 const COLUMN_COUNT = 3;
 
+/** In points. Three rows of cards with two lines of text fit on the first sheet. */
+const PICTURE_SIZES: Record<PaperSize, number> = { a4: 132, letter: 118 };
+
 const styles = StyleSheet.create({
     title: { fontSize: 26 },
     subtitle: { marginBottom: 4, fontSize: 12, color: colors.muted },
@@ -33,7 +36,12 @@ export function CardSheet({ title, subtitle, cards, paperSize }: CardSheetProps)
                 {rowOffsets.map((offset) => (
                     <View key={offset} style={styles.row} wrap={false}>
                         {cards.slice(offset, offset + COLUMN_COUNT).map((card, index) => (
-                            <PictureCard key={index} card={card} number={offset + index + 1} />
+                            <PictureCard
+                                key={index}
+                                card={card}
+                                number={offset + index + 1}
+                                pictureSize={PICTURE_SIZES[paperSize]}
+                            />
                         ))}
                     </View>
                 ))}

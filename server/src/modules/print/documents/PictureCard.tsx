@@ -12,8 +12,13 @@ export interface Card extends LabeledPicture {
     choiceOptions?: LabeledPicture[];
 }
 
+interface PictureCardProps {
+    card: Card;
+    number: number;
+    pictureSize: number;
+}
+
 const CARD_WIDTH = 166;
-const PICTURE_SIZE = 132;
 
 const styles = StyleSheet.create({
     card: { width: CARD_WIDTH, padding: 10, gap: 6, border: `1 solid ${colors.border}`, borderRadius: 16 },
@@ -23,7 +28,7 @@ const styles = StyleSheet.create({
     caption: { flex: 1, fontSize: 10, color: colors.muted },
     checkBox: { width: 22, height: 22, border: `1.5 solid ${colors.foreground}`, borderRadius: 6 },
     picture: { alignItems: 'center' },
-    options: { minHeight: PICTURE_SIZE, justifyContent: 'center', gap: 4 },
+    options: { justifyContent: 'center', gap: 4 },
     optionText: { flex: 1, fontSize: 9 },
     optionCircle: { width: 12, height: 12, border: `1 solid ${colors.foreground}`, borderRadius: 6 },
     text: { textAlign: 'center' },
@@ -34,12 +39,12 @@ function collapseWhitespace(text: string): string {
     return text.replace(/\s+/g, ' ');
 }
 
-function ChoiceOptions({ options }: { options: LabeledPicture[] }): ReactElement {
+function ChoiceOptions({ options, height }: { options: LabeledPicture[]; height: number }): ReactElement {
     return (
-        <View style={styles.options}>
+        <View style={[styles.options, { minHeight: height }]}>
             {options.map((option, index) => (
                 <View key={index} style={styles.row}>
-                    <CardPicture picture={option} size={options.length === 2 ? 54 : 41} />
+                    <CardPicture picture={option} size={options.length === 2 ? 54 : 36} />
                     <Text style={styles.optionText}>{collapseWhitespace(option.text)}</Text>
                     <View style={styles.optionCircle} />
                 </View>
@@ -48,7 +53,7 @@ function ChoiceOptions({ options }: { options: LabeledPicture[] }): ReactElement
     );
 }
 
-export function PictureCard({ card, number }: { card: Card; number: number }): ReactElement {
+export function PictureCard({ card, number, pictureSize }: PictureCardProps): ReactElement {
     const { isCanceled = false, choiceOptions = [], replacedActivity } = card;
     const textStyle = {
         fontSize: card.text.length > 60 ? 10 : 13,
@@ -62,10 +67,10 @@ export function PictureCard({ card, number }: { card: Card; number: number }): R
                 {!isCanceled && <View style={styles.checkBox} />}
             </View>
             {choiceOptions.length > 0 && !isCanceled ? (
-                <ChoiceOptions options={choiceOptions} />
+                <ChoiceOptions options={choiceOptions} height={pictureSize} />
             ) : (
                 <View style={styles.picture}>
-                    <CardPicture picture={card} size={PICTURE_SIZE} isCrossedOut={isCanceled} />
+                    <CardPicture picture={card} size={pictureSize} isCrossedOut={isCanceled} />
                 </View>
             )}
             <Text style={[styles.text, textStyle]}>{collapseWhitespace(card.text)}</Text>
