@@ -58,6 +58,7 @@
 }
 
 .button.ghost {
+    padding-inline: clamp(4px, 12vw - 34px, 16px);
     background: none;
     color: var(--foreground);
 }
@@ -165,6 +166,7 @@
 
 textarea.input {
     min-height: 7rem;
+    max-height: 14rem;
     field-sizing: content;
     resize: vertical;
 }
@@ -202,6 +204,7 @@ video.picture {
     max-width: 30rem;
     margin: clamp(24px, 8vh, 80px) auto;
     text-align: center;
+    text-wrap: balance;
 }
 
 .message h1,

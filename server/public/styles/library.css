@@ -4,6 +4,10 @@
     max-width: 36rem;
 }
 
+.search-form .input {
+    text-overflow: ellipsis;
+}
+
 .search-form .button {
     flex: none;
     width: 56px;
@@ -106,6 +110,11 @@
     grid-template-columns: clamp(80px, 22vw, 144px) minmax(0, 1fr);
     align-items: start;
     gap: 12px;
+}
+
+/* Puts the error above the text, where the sticky actions cannot cover it. */
+.page-row textarea {
+    order: 1;
 }
 
 .editor .actions {

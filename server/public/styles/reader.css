@@ -1,8 +1,4 @@
 /* Without JavaScript the pages form a list. reader.js adds .is-paged and shows one page at a time. */
-.reader {
-    max-width: 60rem;
-    margin-inline: auto;
-}
 
 .reader h1 {
     font-size: clamp(1.375rem, 3vw, 2rem);
@@ -36,11 +32,14 @@
 }
 
 .reader-page .picture {
+    /* Leaves room for the title, the text and the controls. */
+    width: clamp(10rem, 100svh - 400px, 100%);
+    margin-inline: auto;
     border-radius: 32px;
 }
 
 .reader-text {
-    font-size: clamp(1.5rem, 3vw, 2rem);
+    font-size: clamp(1.5rem, 3vw, 2.25rem);
     font-weight: 500;
     line-height: 1.35;
     white-space: pre-line;
@@ -57,7 +56,7 @@
 
 /* Fills the viewport below the header, so Back and Next stay in one position on every page. */
 .is-paged {
-    min-height: min(100svh - 96px, 50rem);
+    min-height: calc(100svh - 80px);
 }
 
 .reader-controls {
@@ -100,12 +99,23 @@
 
 .reader-links {
     justify-content: center;
-    margin-top: 32px;
+    margin-top: 12px;
 }
 
 @media (min-width: 40rem) {
     .reader-page {
-        grid-template-columns: min(50%, 56vh) 1fr;
+        grid-template-columns: clamp(10rem, 100svh - 400px, 50%) 1fr;
+    }
+
+    .is-paged {
+        min-height: min(100svh - 170px, 52rem);
+    }
+}
+
+/* On a phone in landscape, sticky controls would cover the page. */
+@media (max-height: 30rem) {
+    .reader-controls {
+        position: static;
     }
 }
 

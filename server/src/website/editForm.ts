@@ -21,8 +21,9 @@ const editBaseSchema = z.object({
     type: creationTypeSchema,
     editId: idSchema,
     version: requestShape.version,
+    title: requestShape.title,
     voiceId: requestShape.voiceId,
-    pages: z.array(requestShape.pages.element.omit({ text: true }).extend({ imageKey: idSchema.nullable() })),
+    pages: z.array(requestShape.pages.element.extend({ imageKey: idSchema.nullable() })),
 });
 export type EditBase = z.infer<typeof editBaseSchema>;
 
@@ -61,4 +62,10 @@ export function buildSaveRequest(base: EditBase, values: FormValues): SaveCreati
         version: base.version + 1,
         updatedAt: new Date().toISOString(),
     });
+}
+
+export function hasChanges(base: EditBase, edit: SaveCreationRequest): boolean {
+    return (
+        edit.title !== base.title || edit.pages.some((page, index) => page.text !== base.pages[index]?.text)
+    );
 }

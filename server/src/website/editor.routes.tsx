@@ -7,7 +7,7 @@ import { validate } from '../http/validate.js';
 import { approveCreationInput } from '../modules/creations/creations.schemas.js';
 import { approveCreation, saveCreation } from '../modules/creations/creations.service.js';
 import { getLibraryCreation } from '../modules/library/library.service.js';
-import { buildSaveRequest, createEditFormValues, readEditBase } from './editForm.js';
+import { buildSaveRequest, createEditFormValues, hasChanges, readEditBase } from './editForm.js';
 import { createFormState, createRejectedForm, parseForm, readFormValues } from './forms.js';
 import { EditCreationPage } from './pages/EditCreationPage.js';
 import { sendPage } from './sendPage.js';
@@ -26,6 +26,11 @@ export function createEditorPageRouter(dependencies: Dependencies): Router {
         const base = readEditBase(values);
         try {
             const edit = buildSaveRequest(base, values);
+            // Saving would return an approved creation to review.
+            if (!hasChanges(base, edit)) {
+                response.redirect(303, `/library/${params.id}`);
+                return;
+            }
             const { creation, conflictCopy } = await saveCreation(
                 dependencies,
                 response.locals.actor,

@@ -20,7 +20,8 @@ export function Field({ form, name, label, hint, isMultiline, ...inputProps }: F
         className: 'input',
         // A password is never written into the page.
         defaultValue: inputProps.type === 'password' ? undefined : form.values[name],
-        autoFocus: Object.keys(form.fieldErrors)[0] === name,
+        // The browser focuses the first such field.
+        autoFocus: error !== undefined,
         'aria-invalid': error !== undefined,
         'aria-describedby': description && `${name}-description`,
     };

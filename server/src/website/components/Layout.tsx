@@ -14,7 +14,7 @@ const STYLESHEETS = [
 interface LayoutProps {
     title: string;
     stylesheet?: 'home' | 'library' | 'reader';
-    hasNavigation?: boolean;
+    navigation?: ReactNode;
     children: ReactNode;
 }
 
@@ -58,7 +58,12 @@ function Footer(): ReactElement {
     );
 }
 
-export function Layout({ title, stylesheet, hasNavigation = true, children }: LayoutProps): ReactElement {
+export function Layout({
+    title,
+    stylesheet,
+    navigation = <AccountNavigation />,
+    children,
+}: LayoutProps): ReactElement {
     return (
         <html lang="en">
             <head>
@@ -77,7 +82,7 @@ export function Layout({ title, stylesheet, hasNavigation = true, children }: La
                         <img src="/assets/art/logo.svg" alt="" width={36} height={36} />
                         Dayleaf
                     </a>
-                    {hasNavigation && <AccountNavigation />}
+                    {navigation}
                 </header>
                 <main className="site-main container">{children}</main>
                 <Footer />

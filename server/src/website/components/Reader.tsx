@@ -21,7 +21,7 @@ function ReaderPage({ page, label, mediaPath }: ReaderPageProps): ReactElement {
                     className="picture"
                     src={`${mediaPath}/${page.videoKey}`}
                     poster={imageUrl}
-                    preload="none"
+                    preload="metadata"
                     controls
                     playsInline
                 />

@@ -10,24 +10,28 @@ import { getLibraryMediaUrl, LibraryPicture } from '../components/LibraryPicture
 import { PdfLinks } from '../components/PdfLinks.js';
 import { StatusBadge } from '../components/StatusBadge.js';
 
-function PageCard({ page, label }: { page: Page; label: string }): ReactElement {
+function PagePicture({ page }: { page: Page }): ReactElement {
+    return page.videoKey && page.imageKey ? (
+        <video
+            className="picture"
+            src={getLibraryMediaUrl(page.videoKey)}
+            poster={getLibraryMediaUrl(page.imageKey)}
+            preload="metadata"
+            controls
+            playsInline
+        />
+    ) : (
+        <LibraryPicture
+            imageKey={page.imageKey}
+            description={page.imageSource === 'photo' ? 'Your own photo' : page.sceneDescription}
+        />
+    );
+}
+
+function PageCard({ page, label, isDraft }: { page: Page; label: string; isDraft: boolean }): ReactElement {
     return (
         <li className="card stack tight">
-            {page.videoKey && page.imageKey ? (
-                <video
-                    className="picture"
-                    src={getLibraryMediaUrl(page.videoKey)}
-                    poster={getLibraryMediaUrl(page.imageKey)}
-                    preload="none"
-                    controls
-                    playsInline
-                />
-            ) : (
-                <LibraryPicture
-                    imageKey={page.imageKey}
-                    description={page.imageSource === 'photo' ? 'Your own photo' : page.sceneDescription}
-                />
-            )}
+            {!isDraft && <PagePicture page={page} />}
             <p className="caption">{label}</p>
             <p className="page-text" dir="auto">
                 {page.text}
@@ -109,6 +113,7 @@ export function CreationPage({
                     {creation.pages.map((page, index) => (
                         <PageCard
                             key={page.id}
+                            isDraft={creation.status === 'drafting'}
                             page={page}
                             label={`${PAGE_LABELS[creation.type]} ${index + 1}`}
                         />

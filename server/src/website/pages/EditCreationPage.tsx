@@ -16,6 +16,8 @@ interface EditCreationPageProps {
 }
 
 export function EditCreationPage({ creationId, base, form }: EditCreationPageProps): ReactElement {
+    const hasFieldErrors = Object.keys(form.fieldErrors).length > 0;
+    const error = hasFieldErrors ? 'Not saved yet. Check the marked text.' : form.error;
     return (
         <Layout title="Edit the words" stylesheet="library">
             <Form action={`/library/${creationId}/edit`} className="editor stack">
@@ -23,7 +25,7 @@ export function EditCreationPage({ creationId, base, form }: EditCreationPagePro
                     <h1>Edit the words</h1>
                     <p className="muted">To change pictures, outfits or the voice, use the app.</p>
                 </div>
-                {form.error && <Notice tone="danger">{form.error}</Notice>}
+                {error && <Notice tone="danger">{error}</Notice>}
                 <input type="hidden" name="base" value={form.values.base} />
                 <Field form={form} name="title" label="Title" autoComplete="off" />
                 {base.pages.map((page, index) => (

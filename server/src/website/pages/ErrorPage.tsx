@@ -56,7 +56,7 @@ function getMessage(status: number): ComponentProps<typeof Message> {
 export function ErrorPage({ status }: { status: number }): ReactElement {
     const message = getMessage(status);
     return (
-        <Layout title={message.title} hasNavigation={false}>
+        <Layout title={message.title} navigation={null}>
             <Message {...message} />
         </Layout>
     );

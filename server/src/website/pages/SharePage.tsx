@@ -1,4 +1,3 @@
-import { Smartphone } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 import type { SharedContent } from '../../modules/shares/shares.schemas.js';
@@ -7,15 +6,16 @@ import { PdfLinks } from '../components/PdfLinks.js';
 import { Reader } from '../components/Reader.js';
 
 export function SharePage({ token, content }: { token: string; content: SharedContent }): ReactElement {
+    const appLink = (
+        <a className="button compact secondary" href={`dayleaf://s/${token}`}>
+            Open in app
+        </a>
+    );
     return (
-        <Layout title={content.title} stylesheet="reader" hasNavigation={false}>
+        <Layout title={content.title} stylesheet="reader" navigation={appLink}>
             <Reader content={content} mediaPath={`/shared/${token}/media`} />
             <div className="reader-links cluster">
                 <PdfLinks pdfPath={`/shared/${token}/pdf`} />
-                <a className="chip" href={`dayleaf://s/${token}`}>
-                    <Smartphone size={18} />
-                    Open in the app
-                </a>
             </div>
         </Layout>
     );
