@@ -11,6 +11,7 @@ import media from './media.json';
 import paywall from './paywall.json';
 import plan from './plan.json';
 import player from './player.json';
+import print from './print.json';
 import profile from './profile.json';
 import report from './report.json';
 import settings from './settings.json';
@@ -34,6 +35,7 @@ export default {
     paywall,
     plan,
     player,
+    print,
     profile,
     report,
     settings,
