@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+
+import { StatusFilter } from './StatusFilter';
+import { useLibraryFilter } from './useLibraryFilter';
+
+export const FilterBar = memo(function FilterBar(): ReactElement {
+    const { t } = useTranslation();
+    const { filter, updateFilter } = useLibraryFilter();
+    const typeOptions = [
+        { value: undefined, label: t('library.filter.allTypes') },
+        { value: 'story', label: t('library.filter.stories') },
+        { value: 'routine', label: t('library.filter.routines') },
+    ] as const;
+
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            className="-mx-5"
+            contentContainerClassName="gap-2 px-5"
+        >
+            <ChipGroup
+                isLabelHidden
+                label={t('library.filter.type')}
+                options={typeOptions}
+                value={filter.type}
+                onChange={(type) => updateFilter({ type })}
+            />
+            <StatusFilter status={filter.status} onChange={(status) => updateFilter({ status })} />
+        </ScrollView>
+    );
+});

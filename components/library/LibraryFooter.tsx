@@ -1,0 +1,39 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useRefresh } from '@/hooks/useSyncStatus';
+
+/** Refresh does what the pull gesture does, for people who use a screen reader or switch control. */
+export function LibraryFooter({
+    resultCount,
+    totalCount,
+}: {
+    resultCount: number;
+    totalCount: number;
+}): ReactElement {
+    const { t } = useTranslation();
+    const { refresh, isRefreshing } = useRefresh();
+    return (
+        <View className="items-center pt-2 pb-3">
+            {totalCount > 0 && (
+                <Text variant="caption" aria-live="polite">
+                    {resultCount === totalCount
+                        ? t('library.itemCount', { count: totalCount })
+                        : t('library.filteredCount', { count: resultCount, total: totalCount })}
+                </Text>
+            )}
+            <Button
+                variant="ghost"
+                size="small"
+                icon={RefreshCw}
+                label={t('library.refresh')}
+                isBusy={isRefreshing}
+                onPress={refresh}
+            />
+        </View>
+    );
+}
