@@ -31,6 +31,7 @@ export default function RootLayout(): ReactElement {
                     <Stack.Protected guard={!isSignedIn}>
                         <Stack.Screen name="(auth)" />
                     </Stack.Protected>
+                    <Stack.Screen name="s/[token]" />
                     <Stack.Screen name="+not-found" />
                     <Stack.Screen name="_sitemap" />
                 </Stack.Protected>

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import cors from 'cors';
+import { crossOriginResourcePolicy } from 'helmet';
 
 import demoAccounts from '../../dev/demoAccounts.json' with { type: 'json' };
 import { configSchema, parseEnv } from '../src/config.js';
@@ -66,6 +67,8 @@ try {
         middleware: [
             createDevRouter(mailer, fakeAi),
             cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 600 }),
+            // The browser preview has another origin, and embeds the media of a shared link by its URL.
+            crossOriginResourcePolicy({ policy: 'same-site' }),
         ],
     });
     registerExitHandlers(server);
