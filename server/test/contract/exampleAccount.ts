@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createSilentWav } from '../../dev/fake-ai/minimalRenderers.js';
 import { insertClonedVoice } from '../account/insertClonedVoice.js';
+import { waitForCreation } from '../support/creationFactories.js';
 import {
     createActivity,
     createProfile,
@@ -30,17 +31,16 @@ export async function createExampleAccount(server: TestServer) {
         .send({ id: randomUUID(), creationId: creation.id })
         .expect(201);
     const draftId = randomUUID();
-    const messageId = randomUUID();
     await user.api
         .post('/chat')
-        .send({ creationId: draftId, messageId, profileId, type: 'story', text: 'A haircut' })
+        .send({ creationId: draftId, messageId: randomUUID(), profileId, type: 'story', text: 'A haircut' })
         .expect(202);
 
     const ids = {
         profileId,
         photoKey,
         draftId,
-        messageId,
+        assistantMessageId: (await waitForCreation(user, draftId)).messages[1].id,
         creationId: creation.id,
         pageId: creation.pages[0].id,
         shareId: share.id,
@@ -51,5 +51,5 @@ export async function createExampleAccount(server: TestServer) {
         sampleKey: await uploadMedia(user, sampleBytes),
     };
     await server.waitForJobs();
-    return { user, ids, creation, shareToken: share.token };
+    return { user, ids, creation, shareToken: share.token, unusedIds: [randomUUID(), randomUUID()] };
 }

@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../support/testServer.js';
 import { createExampleAccount } from './exampleAccount.js';
-import { createExampleRequests, type ExampleRequest, sendRequest } from './exampleRequests.js';
+import { createExampleRequests, type ExampleRequest } from './exampleRequests.js';
 import { operations } from './operations.js';
+import { sendRequest } from './sendRequest.js';
 
 const INVALID_VALUES = [
     undefined,

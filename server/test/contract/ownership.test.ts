@@ -4,8 +4,9 @@ import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../support/testServer.js';
 import { createExampleAccount } from './exampleAccount.js';
-import { createExampleRequests, sendRequest } from './exampleRequests.js';
+import { createExampleRequests } from './exampleRequests.js';
 import { operations } from './operations.js';
+import { sendRequest } from './sendRequest.js';
 
 const server = await setUpTestServer();
 const account = await createExampleAccount(server);
@@ -38,6 +39,17 @@ describe('ownership', () => {
 
         expect(response.status).toBe(404);
     });
+
+    it.each([...new Set(foreignIdCases.map(([name]) => name))])(
+        "%s accepts the account's own ids",
+        async (name) => {
+            const owner = await createExampleAccount(server);
+
+            const response = await sendRequest(owner.user.api, name, createExampleRequests(owner)[name]);
+
+            expect(response.status).not.toBeOneOf([400, 404]);
+        },
+    );
 
     it("GET /sync returns none of another account's records", async () => {
         const responseText = JSON.stringify(await account.user.sync());

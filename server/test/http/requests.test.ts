@@ -29,6 +29,16 @@ describe('a request', () => {
         expect(response.body.code).toBe('not_found');
     });
 
+    it('for a password reset is limited per address', async () => {
+        const requestReset = () =>
+            server.api.post('/auth/password-reset').send({ email: 'unknown@example.com' });
+        await Promise.all(
+            Array.from({ length: limits.passwordResetsPerHour }, () => requestReset().expect(202)),
+        );
+
+        await requestReset().expect(429);
+    });
+
     it('cannot set its own address unless a proxy is trusted', async () => {
         const register = (clientAddress: string) =>
             server.api

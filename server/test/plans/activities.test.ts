@@ -71,6 +71,19 @@ describe('PUT /activities/:id', () => {
         await plan.saveActivity(plan.ids[0], { creationId: creation.id }).expect(404);
     });
 
+    it('saves an edit without its link when another device deleted the creation', async () => {
+        const plan = await setUpPlan(server);
+        const creation = await insertApprovedCreation(plan.user, plan.profile.id);
+        await plan.user.api.delete(`/creations/${creation.id}`);
+
+        const response = await plan.saveActivity(plan.ids[0], {
+            title: 'Park story',
+            creationId: creation.id,
+        });
+
+        expect(response.body.activities[0]).toMatchObject({ title: 'Park story', creationId: null });
+    });
+
     it('saves an edit without its picture when another device deleted that picture', async () => {
         const plan = await setUpPlan(server);
         const item = await createWorldItem(plan.user, plan.profile.id);

@@ -7,8 +7,11 @@ import { startSmtpServer } from './smtpServer.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Runs the production entry in a child process with only `env`, until the test finishes. */
-export function spawnServerProcess(env: Record<string, string>) {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+export function spawnServerProcess(
+    env: Record<string, string>,
+    nodeArguments = ['--import', 'tsx', 'src/main.ts'],
+) {
+    const child = spawn(process.execPath, nodeArguments, {
         cwd: new URL('../..', import.meta.url),
         env,
     });
@@ -27,13 +30,16 @@ export function spawnServerProcess(env: Record<string, string>) {
 }
 
 /** Adds the mail settings to `env`, and waits until the process accepts requests. */
-export async function startServerProcess(env: Record<string, string>) {
+export async function startServerProcess(env: Record<string, string>, nodeArguments?: string[]) {
     const smtpServer = await startSmtpServer();
-    const { stop, getOutput } = spawnServerProcess({
-        ...env,
-        SMTP_URL: smtpServer.url,
-        MAIL_FROM: 'mail@example.com',
-    });
+    const { stop, getOutput } = spawnServerProcess(
+        {
+            ...env,
+            SMTP_URL: smtpServer.url,
+            MAIL_FROM: 'mail@example.com',
+        },
+        nodeArguments,
+    );
     const [, port] = await waitUntil(() => /"port":(\d+),"msg":"Server started"/.exec(getOutput()));
     return { url: `http://127.0.0.1:${port}`, stop };
 }
