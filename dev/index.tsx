@@ -8,9 +8,11 @@ import { AppRoot } from '@/providers/AppRoot';
 
 import { createDevAdapters } from './createDevAdapters';
 import { getDevApiBaseUrl } from './devApiBaseUrl';
+import { registerDevTools } from './registerDevTools';
 
 const adapters = createDevAdapters();
 const apiBaseUrl = getDevApiBaseUrl();
+registerDevTools(adapters, apiBaseUrl);
 
 function DevApp(): ReactElement {
     return <AppRoot adapters={adapters} apiBaseUrl={apiBaseUrl} />;

@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 
+import type { Entitlement, Offer, PaidTier, PurchaseResult } from '@/domain/billing';
+import type { PlanDayRef } from '@/domain/planDays';
+import type { Reminder } from '@/domain/reminders';
+
 /** Encrypted storage for one value: the serialized session tokens. */
 export interface TokenStorage {
     read: () => Promise<string | null>;
@@ -66,6 +70,29 @@ export interface Push {
     onEvent: (handler: (event: PushEvent) => void) => Unsubscribe;
 }
 
+export interface Billing {
+    getOffers: () => Promise<Offer[]>;
+    /** Subscribes, or changes the tier. The store binds the purchase to `accountId`. */
+    purchase: (tier: PaidTier, accountId: string) => Promise<PurchaseResult>;
+    /** May ask the user to sign in to the store, so it is called only when they tap Restore. */
+    restore: () => Promise<Entitlement | null>;
+    currentEntitlement: () => Promise<Entitlement | null>;
+    /** Reports a change outside `purchase`, such as a renewal or an approved pending purchase. */
+    onEntitlementChange: (handler: () => void) => Unsubscribe;
+}
+
+/** Local notifications only. */
+export interface Notifications {
+    hasPermission: () => Promise<boolean>;
+    /** Shows the system prompt if it can still be shown, and resolves to whether permission is granted. */
+    requestPermission: () => Promise<boolean>;
+    replaceReminders: (reminders: Reminder[]) => Promise<void>;
+    /** Sets whether a reminder is shown and heard while the app is in the foreground. */
+    setForegroundAlerts: (isEnabled: boolean) => void;
+    /** Also reports, once, the press that launched the app. */
+    onReminderPress: (handler: (day: PlanDayRef) => void) => Unsubscribe;
+}
+
 export interface Sharing {
     shareLink: (link: { url: string; title: string }) => Promise<void>;
     sharePdf: (file: { uri: string; title: string }) => Promise<void>;
@@ -90,11 +117,13 @@ export interface DeviceAdapters {
     keyValueStorage: KeyValueStorage;
     mediaFileStorage: MediaFileStorage;
     sharing: Sharing;
+    notifications: Notifications;
     /** Mounted only while a time is being picked. */
     TimePicker: ComponentType<TimePickerProps>;
 }
 
 export interface Adapters extends DeviceAdapters {
+    billing: Billing;
     push: Push;
     crashReporter: CrashReporter;
 }

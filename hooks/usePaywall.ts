@@ -1,16 +1,40 @@
 import { router } from 'expo-router';
-import { create } from 'zustand';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 
-export interface PaywallRequest {
-    reason: 'quota' | 'narration' | 'voice' | 'manage';
-    /** Continues the action that the Paywall interrupted. */
+import { isHigherTier, type PaidTier } from '@/domain/billing';
+
+import { useTier } from './useUser';
+
+export type PaywallReason = 'quota' | 'narration' | 'voice' | 'manage';
+
+interface PaywallRequest {
+    reason: PaywallReason;
+    /** Continues the interrupted action, after the Paywall has closed on a tier that allows it. */
     onPurchased?: () => void;
 }
 
+const DEFAULT_REQUEST: PaywallRequest = { reason: 'manage' };
+
 /** Holds the request outside the route, because a route parameter cannot carry `onPurchased`. */
-export const usePaywallRequest = create<PaywallRequest>(() => ({ reason: 'manage' }));
+const requestStore = createStore(() => DEFAULT_REQUEST);
 
 export function openPaywall(request: PaywallRequest): void {
-    usePaywallRequest.setState(request, true);
+    requestStore.setState(request, true);
     router.navigate('/paywall');
+}
+
+/** For the Paywall screen. However the screen is closed, its request ends when it unmounts. */
+export function usePaywallRequest(): { reason: PaywallReason; requiredTier: PaidTier } {
+    const [{ reason, onPurchased }] = useState(requestStore.getState);
+    const tier = useTier();
+    const requiredTier = reason === 'voice' ? 'voice' : 'standard';
+
+    const endRequest = useEffectEvent(() => {
+        requestStore.setState(DEFAULT_REQUEST, true);
+        if (!isHigherTier(requiredTier, tier)) onPurchased?.();
+    });
+    useEffect(() => () => endRequest(), []);
+
+    return { reason, requiredTier };
 }

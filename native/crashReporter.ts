@@ -1,14 +1,24 @@
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 
 import type { CrashReporter } from '@/domain/adapters';
+import { redactError } from '@/domain/redactError';
 
-export function createCrashlyticsReporter(): CrashReporter {
+type CrashlyticsSdk = Pick<typeof Crashlytics, 'getCrashlytics' | 'recordError'>;
+
+function startCrashlytics({ getCrashlytics, recordError }: CrashlyticsSdk): (error: Error) => void {
+    // `getCrashlytics` installs a global handler that would report an uncaught error with its message.
+    const crashlytics = getCrashlytics();
+    const reportUncaughtError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+    return (error) => recordError(crashlytics, error);
+}
+
+/** Reports crashes and non-fatal errors. It sets no user id, attribute or log line. */
+export function createCrashlyticsReporter(sdkImport: Promise<CrashlyticsSdk>): CrashReporter {
+    const startup = sdkImport.then(startCrashlytics);
     return {
         recordError(error) {
-            recordError(
-                getCrashlytics(),
-                error instanceof Error ? error : new Error('A non-Error value was thrown.'),
-            );
+            void startup.then((sendReport) => sendReport(redactError(error)));
         },
     };
 }

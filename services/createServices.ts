@@ -8,10 +8,12 @@ import { createPlanActions, type PlanActions } from '@/services/actions/planActi
 import { createProfileActions, type ProfileActions } from '@/services/actions/profileActions';
 import { createApiClient } from '@/services/apiClient';
 import { createAuthService, type AuthService } from '@/services/authService';
+import { createBillingService, type BillingService } from '@/services/billingService';
 import { createFileTransfer, type FileTransfer } from '@/services/fileTransfer';
-import { deleteUnreferencedMedia } from '@/services/mediaCleanup';
+import { createMediaCleanup } from '@/services/mediaCleanup';
 import { startMediaPrefetcher } from '@/services/mediaPrefetcher';
 import { createMediaService, type MediaService } from '@/services/mediaService';
+import { startReminderScheduler } from '@/services/reminderScheduler';
 import { createSessionService } from '@/services/sessionService';
 import { createSyncScheduler } from '@/services/syncScheduler';
 import { createWriteQueue, type WriteQueue } from '@/services/writeQueue';
@@ -25,6 +27,7 @@ export interface Services {
     queryClient: QueryClient;
     http: AxiosInstance;
     auth: AuthService;
+    billing: BillingService;
     writeQueue: WriteQueue;
     fileTransfer: FileTransfer;
     media: MediaService;
@@ -33,7 +36,7 @@ export interface Services {
     creationActions: CreationActions;
     planActions: PlanActions;
     requestSync: () => Promise<void>;
-    /** Runs sync, push, the write queue and media downloads whenever a user is signed in. */
+    /** Schedules reminders and, while signed in, runs sync, push, writes, downloads and purchase recovery. */
     startBackgroundWork: () => Unsubscribe;
 }
 
@@ -60,16 +63,20 @@ export async function createServices(adapters: Adapters, apiBaseUrl: string): Pr
         session,
         queryClient,
     });
+    const billing = createBillingService({ http: api.http, stores, billing: adapters.billing, requestSync });
 
     function startSessionWork(): Unsubscribe {
         const sender = startWriteSender({ http: api.http, stores, writeQueue, media, requestSync });
         const prefetcher = startMediaPrefetcher(stores, media);
+        const cleanUpMedia = createMediaCleanup(stores, media);
         const stopSync = startSync(() => {
             sender.retryNow();
-            deleteUnreferencedMedia(stores, media).catch(crashReporter.recordError);
+            cleanUpMedia().catch(crashReporter.recordError);
             prefetcher.prefetchMedia();
         });
+        const stopPurchaseRecovery = billing.startRecovery();
         return () => {
+            stopPurchaseRecovery();
             stopSync();
             prefetcher.stop();
             sender.stop();
@@ -94,12 +101,14 @@ export async function createServices(adapters: Adapters, apiBaseUrl: string): Pr
 
         const stopOnlineSubscription = onlineManager.subscribe(updateConnection);
         const stopSessionSubscription = stores.session.subscribe(updateSessionWork);
+        const stopReminderScheduler = startReminderScheduler(stores, adapters);
         queryClient.mount();
         updateConnection();
         updateSessionWork();
         return () => {
             stopOnlineSubscription();
             stopSessionSubscription();
+            stopReminderScheduler();
             stopSessionWork?.();
             queryClient.unmount();
         };
@@ -111,6 +120,7 @@ export async function createServices(adapters: Adapters, apiBaseUrl: string): Pr
         queryClient,
         http: api.http,
         auth: createAuthService(api.http, stores, session),
+        billing,
         writeQueue,
         fileTransfer,
         media,

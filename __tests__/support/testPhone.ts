@@ -1,9 +1,11 @@
 import axios from 'axios';
 
 import { buildUser, PASSWORD, STOCK_VOICES } from '@/__tests__/support/factories';
+import { createMemoryNotifications, type MemoryNotifications } from '@/__tests__/support/memoryNotifications';
 import { createMemoryStorage, type MemoryDisk, type RunInProcess } from '@/__tests__/support/memoryStorage';
 import { createAxiosAdapter, type SendRequest } from '@/__tests__/support/memoryTransport';
 import { TextTimePicker } from '@/__tests__/support/TextTimePicker';
+import { createFakeBilling, type FakeBilling } from '@/dev/adapters/fakeBilling';
 import { createFakePush } from '@/dev/adapters/fakePush';
 import type { DevAdapters } from '@/dev/createDevAdapters';
 import { createMemoryServer, type MemoryServer } from '@/dev/memoryServer/createMemoryServer';
@@ -14,6 +16,8 @@ export const API_BASE_URL = 'https://dayleaf.test';
 export interface TestPhone {
     server: MemoryServer;
     disk: MemoryDisk;
+    billing: FakeBilling;
+    notifications: MemoryNotifications;
     /** While false, no request reaches the server. */
     hasNetwork: boolean;
     /** Starts a new process with the same disk, and returns its adapters. The previous process is killed. */
@@ -43,6 +47,8 @@ export function createTestPhone(server: MemoryServer): TestPhone {
 
         return {
             ...createMemoryStorage(phone.disk, sendRequest, run),
+            billing: phone.billing,
+            notifications: phone.notifications,
             push: createFakePush({ register: jest.fn(() => jest.fn()), onEvent: () => jest.fn() }),
             sharing: {
                 shareLink: jest.fn(() => Promise.resolve()),
@@ -56,6 +62,8 @@ export function createTestPhone(server: MemoryServer): TestPhone {
     const phone: TestPhone = {
         server,
         disk: { tokens: null, entries: new Map(), fileNames: new Set(), isFull: false },
+        billing: createFakeBilling(),
+        notifications: createMemoryNotifications(),
         hasNetwork: true,
         startProcess,
         killProcess() {

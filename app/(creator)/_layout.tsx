@@ -9,6 +9,7 @@ export default function CreatorLayout(): ReactElement {
     return (
         <Stack screenOptions={useStackScreenOptions()}>
             <Stack.Screen name="(drawer)" />
+            <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
         </Stack>
     );
 }

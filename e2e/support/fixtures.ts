@@ -8,6 +8,7 @@ const THIRD_PARTY_MESSAGES = [
     /props\.pointerEvents is deprecated/,
     /"shadow\*" style props are deprecated/,
     /`useNativeDriver` is not supported/,
+    /^\[expo-notifications\] Listening to push token changes/,
 ];
 
 export const test = baseTest.extend<{ account: TestAccount }>({

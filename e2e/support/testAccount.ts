@@ -40,7 +40,7 @@ export async function createTestAccount() {
 
     async function purchaseTier(tier: 'standard' | 'voice') {
         const purchaseToken = `fake:${tier}:${session.user.id}:${randomUUID()}`;
-        await api.post('/billing/purchases', { billingStore: 'app_store', purchaseToken });
+        await api.post('/billing/purchases', { billingStore: 'google_play', purchaseToken });
     }
 
     async function uploadFile(filePath: string): Promise<string> {
