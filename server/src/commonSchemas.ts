@@ -9,7 +9,7 @@ const INVISIBLE_CHARACTER_PATTERN = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 
 /** Returns trimmed, well-formed NFC text with LF line endings and no control characters. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
     return text
         .toWellFormed()
         .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
