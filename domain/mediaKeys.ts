@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { compact, orderBy, uniq } from 'es-toolkit/array';
 
-import type { AccountData } from '@/domain/accountData';
+import type { AccountData, Collection } from '@/domain/accountData';
 import { toPlanDate } from '@/domain/planDays';
 import type { ActivityContent, Creation, Page, Tier } from '@/domain/records';
 import { hasNarration } from '@/domain/tiers';
@@ -61,13 +61,20 @@ export function getPlanMediaKeys(activities: ActivityContent[], data: AccountDat
 
 /**
  * Returns the keys to download ahead of use, most urgent first. Drafts come last; having them lets an
- * approval play at once, offline too.
+ * approval play at once, offline too. Creations that are unchanged from `savedCreations` are skipped.
  */
-export function getPrefetchKeys(data: AccountData, now: Date): string[] {
+export function getPrefetchKeys(
+    data: AccountData,
+    savedCreations: Collection<Creation>,
+    now: Date,
+): string[] {
     const today = toPlanDate(now);
     const lastDate = toPlanDate(addDays(now, PREFETCHED_DAY_COUNT));
     const planDays = Object.values(data.planDays).filter(({ date }) => date >= today && date <= lastDate);
-    const creations = orderBy(Object.values(data.creations), ['updatedAt'], ['desc']);
+    const changedCreations = Object.values(data.creations).filter(
+        (creation) => creation !== savedCreations[creation.id],
+    );
+    const creations = orderBy(changedCreations, ['updatedAt'], ['desc']);
     const draftPages = creations.flatMap(({ status, pages }) => (status === 'approved' ? [] : pages));
     return uniq([
         ...orderBy(planDays, ['date'], ['asc']).flatMap(({ activities }) =>

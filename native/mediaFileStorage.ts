@@ -16,6 +16,9 @@ declare global {
 /** expo-file-system reports the status only in its message: "status 404" on iOS, "status: 404" on Android. */
 const STATUS_PATTERN = /response has status:? (\d{3})/;
 
+/** The cache directories in which the picker, the image manipulator and the recorder leave personal files. */
+const CAPTURE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'ExpoAudio', 'Audio'];
+
 function toDownloadError(error: unknown): unknown {
     const status = STATUS_PATTERN.exec(String(error))?.[1];
     return status ? createDownloadError(Number(status)) : toStorageError(new AppError('network'));
@@ -92,6 +95,9 @@ export function createMediaFileStorage(): MediaFileStorage {
         async clear() {
             deleteIfPresent(mediaDirectory);
             deleteIfPresent(temporaryDirectory);
+            for (const name of CAPTURE_DIRECTORY_NAMES) {
+                deleteIfPresent(new Directory(Paths.cache, name));
+            }
             await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
         },
         appendFile: (form, uri) =>

@@ -1,4 +1,10 @@
-import axios, { isAxiosError, isCancel, type AxiosInstance, type InternalAxiosRequestConfig } from 'axios';
+import {
+    create as createAxios,
+    isAxiosError,
+    isCancel,
+    type AxiosInstance,
+    type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { AppError, getErrorCode, getErrorStatus } from '@/domain/errors';
 import type { ApiSchemas } from '@/domain/records';
@@ -45,7 +51,7 @@ function toAppError(error: unknown): unknown {
 }
 
 export function createApiClient(baseUrl: string, stores: Stores, session: SessionService): ApiClient {
-    const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+    const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
     const refreshesByToken = new Map<string, Promise<void>>();
 
     function getAccessToken(): string {

@@ -2,8 +2,10 @@ import { getMediaKey, getPageMediaKeys, getReferencedMediaKeys } from '@/domain/
 import type { MediaService } from '@/services/mediaService';
 import type { Stores } from '@/stores/createStores';
 
-/** Call only after a complete sync: before that, the replica may lack records that refer to a file. */
-export async function deleteUnreferencedMedia(stores: Stores, media: MediaService): Promise<void> {
+/** A cleanup visits every record, which is too slow to follow each sync of a large account. */
+const CLEANUP_INTERVAL_MS = 60_000;
+
+async function deleteUnreferencedMedia(stores: Stores, media: MediaService): Promise<void> {
     const { data, fallbackContents } = stores.replica.getState();
     const { entries } = stores.writeQueue.getState();
     const referencedKeys = new Set([
@@ -18,4 +20,15 @@ export async function deleteUnreferencedMedia(stores: Stores, media: MediaServic
     if (unreferencedNames.length > 0) {
         await media.deleteMedia(unreferencedNames);
     }
+}
+
+/** Call the result only after a complete sync: before that, the replica may lack records that refer to a file. */
+export function createMediaCleanup(stores: Stores, media: MediaService): () => Promise<void> {
+    let nextCleanupTime = 0;
+    return async () => {
+        if (Date.now() >= nextCleanupTime) {
+            nextCleanupTime = Date.now() + CLEANUP_INTERVAL_MS;
+            await deleteUnreferencedMedia(stores, media);
+        }
+    };
 }

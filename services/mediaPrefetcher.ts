@@ -1,3 +1,4 @@
+import type { AccountData } from '@/domain/accountData';
 import { getBackoffDelay } from '@/domain/backoff';
 import { getErrorCode, isServerUnreachable } from '@/domain/errors';
 import { getPrefetchKeys, type MediaRef } from '@/domain/mediaKeys';
@@ -20,6 +21,8 @@ interface MediaPrefetcher {
 
 export function startMediaPrefetcher(stores: Stores, media: MediaService): MediaPrefetcher {
     let pendingRefs: MediaRef[] = [];
+    // The creations as they were when no file was last missing. Only the others need another check.
+    let savedCreations: AccountData['creations'] = {};
     let isStopped = false;
     let failureCount = 0;
     let failedPassCount = 0;
@@ -59,9 +62,13 @@ export function startMediaPrefetcher(stores: Stores, media: MediaService): Media
             return;
         }
         const index = stores.media.getState();
-        const missingKeys = getPrefetchKeys(stores.accountData.getState(), new Date()).filter(
+        const data = stores.accountData.getState();
+        const missingKeys = getPrefetchKeys(data, savedCreations, new Date()).filter(
             (key) => !isMediaSaved(key, index),
         );
+        if (missingKeys.length === 0) {
+            savedCreations = data.creations;
+        }
         // Running workers continue with the new list, so a new plan does not wait for a long first download.
         pendingRefs = [
             ...media.getRetainedMedia(),
@@ -72,6 +79,7 @@ export function startMediaPrefetcher(stores: Stores, media: MediaService): Media
 
     const stopTierSubscription = stores.replica.subscribe(({ data }, previous) => {
         if (data.user?.tier !== previous.data.user?.tier) {
+            savedCreations = {};
             stores.media.setState({ deniedKeys: new Set() });
         }
     });

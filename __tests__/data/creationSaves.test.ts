@@ -1,7 +1,13 @@
 import { uniqBy } from 'es-toolkit/array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { advanceTime, getTodayTitles, startApp, type DataApp } from '@/__tests__/data/startApp';
+import {
+    advanceTime,
+    getTodayTitles,
+    holdNextBatch,
+    startApp,
+    type DataApp,
+} from '@/__tests__/data/startApp';
 import { buildCreation } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
 
@@ -49,6 +55,35 @@ describe('saving a creation', () => {
 
         expect(getSentBodies(app)).toMatchObject([{ title: 'a' }, { title: 'ab' }]);
         expectEditChain(getSentBodies(app));
+    });
+
+    it('does not merge into a save that may have been sent before a restart', async () => {
+        const app = await startApp({ creations: [creation] });
+        app.server.failNextRequest(SAVE_CREATION, 'lost_response');
+        await appendToTitle(app, 'a');
+        await flushPromises();
+        await app.setOnline(false);
+        await app.restart();
+
+        await appendToTitle(app, 'b');
+        await app.setOnline(true);
+
+        expectEditChain(getSentBodies(app));
+    });
+
+    it('does not send a save while it is being merged', async () => {
+        const app = await startApp({ creations: [creation] });
+        await app.setOnline(false);
+        await appendToTitle(app, 'a');
+        const releaseBatch = holdNextBatch(app);
+        void appendToTitle(app, 'b');
+        await flushPromises();
+
+        await app.setOnline(true);
+        releaseBatch();
+        await flushPromises();
+
+        expect(getSentBodies(app)).toMatchObject([{ title: 'ab' }]);
     });
 
     it('does not merge across an approval', async () => {

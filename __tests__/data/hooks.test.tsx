@@ -1,7 +1,7 @@
 import { render, renderHook, type RenderHookResult } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { startApp, type DataApp } from '@/__tests__/data/startApp';
+import { advanceTime, startApp, type DataApp } from '@/__tests__/data/startApp';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildCreation } from '@/__tests__/support/factories';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
@@ -69,6 +69,7 @@ describe('usePlayableContent', () => {
         const { result } = renderDataHook(app, () => usePlayableContent(story.id));
 
         await syncRecords(app, records);
+        await advanceTime(60_000);
         await actAndSettle(app.sync);
 
         expect(result.current).toEqual(story.approvedContent);

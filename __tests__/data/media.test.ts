@@ -38,9 +38,14 @@ async function syncCreation(app: DataApp, creation: Creation): Promise<void> {
     await app.sync();
 }
 
+async function syncWithCleanup(app: DataApp): Promise<void> {
+    await advanceTime(60_000);
+    await app.sync();
+}
+
 async function syncStoryDeletion(app: DataApp): Promise<void> {
     app.server.putRecords({ deletions: [{ recordType: 'creation', id: story.id }] });
-    await app.sync();
+    await syncWithCleanup(app);
 }
 
 describe('media download', () => {
@@ -116,6 +121,16 @@ describe('media download', () => {
         expect(isStorySaved(app)).toBe(true);
     });
 
+    it('fetches existing narration after an upgrade', async () => {
+        const app = await startApp({ creations: [story] });
+        await app.sync();
+
+        app.server.putRecords({ user: paidUser });
+        await app.sync();
+
+        expect(getStoredKeys(app, story)).toEqual(getKeys(story));
+    });
+
     it('requests narration that the server refused again only after a change of tier', async () => {
         const app = await startApp({ user: paidUser });
         const refusedKey = story.pages[0]?.audioKey;
@@ -176,11 +191,11 @@ describe('a story that is approved again', () => {
         expect(getPlayableTitle(app)).toBe('Second version');
     });
 
-    it('loses its previous files in the sync after that', async () => {
+    it('loses its previous files in the next cleanup', async () => {
         const app = await startApp({ creations: [story] });
         await syncCreation(app, revisedStory);
 
-        await app.sync();
+        await syncWithCleanup(app);
 
         expect(getStoredKeys(app, story)).toEqual([]);
     });
@@ -209,7 +224,7 @@ describe('media cleanup', () => {
         app.server.setHandler('POST /media', () => ({ status: 502 }));
         const key = await app.services.media.importMedia('file:///cache/picked.jpg');
 
-        await app.sync();
+        await syncWithCleanup(app);
 
         expect(app.phone.disk.fileNames).toContain(key);
     });
@@ -218,7 +233,7 @@ describe('media cleanup', () => {
         const app = await startApp({ user: paidUser, creations: [story] });
 
         app.server.putRecords({ user: buildUser({ tier: 'free' }) });
-        await app.sync();
+        await syncWithCleanup(app);
 
         expect(getStoredKeys(app, story)).toEqual(getKeys(story));
     });

@@ -1,4 +1,11 @@
-import { advanceTime, getTodayTitles, launchApp, startApp, type DataApp } from '@/__tests__/data/startApp';
+import {
+    advanceTime,
+    getTodayTitles,
+    holdNextBatch,
+    launchApp,
+    startApp,
+    type DataApp,
+} from '@/__tests__/data/startApp';
 import { buildApprovedCreation, buildCreation, buildUser, PASSWORD } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
 import { createTestPhone, createTestServer } from '@/__tests__/support/testPhone';
@@ -222,6 +229,20 @@ describe('sign-out', () => {
             expect(app.phone.disk).toEqual(EMPTY_DISK);
         },
     );
+
+    it('shows nothing from a sync that was being stored', async () => {
+        const app = await startApp();
+        app.server.putRecords({ creations: [buildCreation()] });
+        const releaseBatch = holdNextBatch(app);
+        void app.services.requestSync();
+        await flushPromises();
+
+        await app.services.auth.signOut();
+        releaseBatch();
+        await flushPromises();
+
+        expect(app.getData()).toEqual(EMPTY_ACCOUNT_DATA);
+    });
 
     it('ignores a write that is made afterwards', async () => {
         const app = await startApp();

@@ -63,6 +63,18 @@ export async function advanceTime(durationMs: number): Promise<void> {
     await flushPromises();
 }
 
+/** The next batch is stored at once, and resolves only when the returned function is called. */
+export function holdNextBatch({ services }: DataApp): () => void {
+    const { keyValueStorage } = services.adapters;
+    const { writeBatch } = keyValueStorage;
+    let release = (): void => undefined;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    jest.spyOn(keyValueStorage, 'writeBatch').mockImplementationOnce((batch) =>
+        writeBatch(batch).then(() => released),
+    );
+    return release;
+}
+
 export async function launchApp(phone: TestPhone): Promise<DataApp> {
     const app: DataApp = {
         server: phone.server,

@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Image } from 'expo-image';
@@ -24,7 +24,8 @@ function respondWithFile(fileName: string, error?: Error): void {
 }
 
 function createPickedFile(): string {
-    const path = join(rootDirectory, 'My clip (1).mov');
+    const path = join(rootDirectory, 'cache/ImagePicker/My clip (1).mov');
+    fs.mkdirSync(dirname(path), { recursive: true });
     fs.writeFileSync(path, 'content');
     return pathToFileURL(path).href;
 }
@@ -124,13 +125,14 @@ describe('media file storage', () => {
         ]);
     });
 
-    it('clears stored files, temporary files and the image caches', async () => {
+    it('clears stored, temporary and picked files, and the image caches', async () => {
         const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
         const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
         const storage = createMediaFileStorage();
         respondWithFile('response.jpg');
         await storage.downloadFile(request, 'key');
         await storage.downloadTemporaryFile(request);
+        createPickedFile();
 
         await storage.clear();
 

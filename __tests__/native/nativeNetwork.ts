@@ -1,4 +1,22 @@
-import { DeviceEventEmitter, Networking } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+/** React Native exports this module without types. */
+const { Networking } = jest.requireActual<{
+    Networking: {
+        sendRequest: (
+            method: string,
+            name: string,
+            url: string,
+            headers: Record<string, string>,
+            body: unknown,
+            responseType: string,
+            isIncremental: boolean,
+            timeout: number,
+            onCreated: (id: number) => void,
+        ) => void;
+        abortRequest: (id: number) => void;
+    };
+}>('react-native');
 
 /** A request as React Native hands it to the platform, with the platform's possible answers. */
 export interface NativeRequest {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { ApiSchemas } from '@/domain/records';
 import {
     choiceOptionSchema,
     playerSettingsSchema,
@@ -7,7 +8,6 @@ import {
     requestedTypeSchema,
     worldItemKindSchema,
 } from '@/domain/recordSchemas';
-import type { ApiSchemas } from '@/domain/records';
 
 type BodySchema<Name extends keyof ApiSchemas> = z.ZodType<ApiSchemas[Name]>;
 
