@@ -15,10 +15,14 @@ class AudioPlayer extends SharedObject<{ playbackStatusUpdate: (status: Partial<
         nativeAudio.players.push(this);
     }
 
+    get isLoaded(): boolean {
+        return this.source !== null;
+    }
+
     get currentStatus(): Partial<AudioStatus> {
         return {
             playing: this.playing,
-            isLoaded: this.source !== null,
+            isLoaded: this.isLoaded,
             didJustFinish: false,
             currentTime: 0,
             duration: 2,

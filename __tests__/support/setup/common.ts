@@ -1,2 +1,11 @@
-// Node's `randomUUID` has the signature of the native one.
-jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
+import type * as NodeCrypto from 'node:crypto';
+
+jest.mock('expo-crypto', () => {
+    const { createHash, randomUUID } = jest.requireActual<typeof NodeCrypto>('node:crypto');
+    return {
+        randomUUID,
+        CryptoDigestAlgorithm: { SHA256: 'sha256' },
+        digestStringAsync: (algorithm: string, text: string) =>
+            Promise.resolve(createHash(algorithm).update(text).digest('hex')),
+    };
+});
