@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useStackScreenOptions } from '@/components/shell/useStackScreenOptions';
 import { useIsPlayerModeActive, useReturnFromPlayerMode } from '@/hooks/usePlayerMode';
+import { useReminderDelivery } from '@/hooks/useReminders';
 import { useSession } from '@/hooks/useSession';
 import { useUser } from '@/hooks/useUser';
 import { InterfaceProvider } from '@/providers/InterfaceProvider';
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactElement {
     const hasAcceptedDisclaimer = useUser()?.hasAcceptedDisclaimer ?? false;
     const isPlayerModeActive = useIsPlayerModeActive();
     useReturnFromPlayerMode();
+    useReminderDelivery();
 
     return (
         <InterfaceProvider>

@@ -8,8 +8,10 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 
+import { CrashScreen } from '@/components/feedback/CrashScreen';
 import type { Adapters } from '@/domain/adapters';
 import { i18n } from '@/locales/i18n';
 
@@ -32,9 +34,14 @@ export function AppRoot({ adapters, apiBaseUrl }: AppRootProps): ReactElement {
     });
     return (
         <I18nextProvider i18n={i18n}>
-            <DataProvider adapters={adapters} apiBaseUrl={apiBaseUrl}>
-                {(areFontsLoaded || fontError) && <Routes />}
-            </DataProvider>
+            <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={(error) => adapters.crashReporter.recordError(error)}
+            >
+                <DataProvider adapters={adapters} apiBaseUrl={apiBaseUrl}>
+                    {(areFontsLoaded || fontError) && <Routes />}
+                </DataProvider>
+            </ErrorBoundary>
         </I18nextProvider>
     );
 }

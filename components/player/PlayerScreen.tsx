@@ -13,6 +13,7 @@ import { BreakButton } from './BreakButton';
 import { Gate } from './gate/Gate';
 import { PlaybackProvider } from './PlaybackProvider';
 import { PlayerContent } from './PlayerContent';
+import { PlayerErrorBoundary } from './PlayerErrorBoundary';
 
 /** Player mode is the only screen in the history, so an unhandled Back would close the app. */
 function useBlockAndroidBack(): void {
@@ -43,7 +44,9 @@ export function PlayerScreen(): ReactElement {
                 {session && (
                     <View className="flex-1">
                         <BreakButton />
-                        <PlayerContent session={session} />
+                        <PlayerErrorBoundary session={session}>
+                            <PlayerContent session={session} />
+                        </PlayerErrorBoundary>
                         <Gate />
                     </View>
                 )}

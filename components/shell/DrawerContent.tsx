@@ -1,7 +1,10 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { router, type Href } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/media/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { openPaywall } from '@/hooks/usePaywall';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -25,6 +29,11 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
     function openScreen(href: Href): void {
         navigation.closeDrawer();
         router.navigate(href);
+    }
+
+    function openSubscription(): void {
+        navigation.closeDrawer();
+        openPaywall({ reason: 'manage' });
     }
 
     return (
@@ -55,6 +64,23 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
                     onPress={() => openScreen('/profiles/new')}
                 />
                 <View className="my-2 border-t border-border" />
+                <ListRow
+                    icon={Mic}
+                    tone="story"
+                    title={t('voice.title')}
+                    onPress={() => openScreen('/voice')}
+                />
+                <ListRow
+                    icon={Sparkles}
+                    tone="warning"
+                    title={t('settings.subscription')}
+                    onPress={openSubscription}
+                />
+                <ListRow
+                    icon={Settings}
+                    title={t('settings.title')}
+                    onPress={() => openScreen('/settings')}
+                />
                 <ListRow icon={LogOut} title={t('shell.signOut')} onPress={signOut} className="mt-auto" />
             </ScrollView>
         </View>

@@ -7,7 +7,7 @@ import type { ListRowProps } from './ListRow';
 import { Text } from './Text';
 import { useThemeColor } from './theme';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone' | 'leading'> {
     isSelected: boolean;
     onChange: (isSelected: boolean) => unknown;
 }
@@ -17,6 +17,7 @@ export function SwitchRow({
     description,
     icon,
     tone,
+    leading,
     isSelected,
     onChange,
 }: SwitchRowProps): ReactElement {
@@ -25,6 +26,7 @@ export function SwitchRow({
     return (
         <View className="min-h-15 flex-row items-center gap-3 py-2.5">
             {icon && <IconTile icon={icon} tone={tone} />}
+            {leading}
             <View className="flex-1">
                 <Text>{title}</Text>
                 {description ? <Text variant="caption">{description}</Text> : null}

@@ -1,0 +1,37 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
+import type { Voice } from '@/domain/records';
+import limits from '@/generated/limits.json';
+import { openPaywall } from '@/hooks/usePaywall';
+
+import { DeleteVoiceRow } from './DeleteVoiceRow';
+import { VoiceCard } from './VoiceCard';
+
+/** A `voice` from a lapsed subscription can still be deleted. */
+export function LockedVoice({ voice }: { voice: Voice | null }): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <>
+            <ScreenScrollView>
+                <VoiceCard
+                    badge={{ tone: 'muted', icon: Lock, label: t('voice.lockedBadge') }}
+                    title={t('voice.locked.title')}
+                    message={t('voice.locked.message', limits)}
+                />
+                {voice && (
+                    <ListCard>
+                        <DeleteVoiceRow voice={voice} />
+                    </ListCard>
+                )}
+            </ScreenScrollView>
+            <ScreenFooter>
+                <Button label={t('voice.locked.action')} onPress={() => openPaywall({ reason: 'voice' })} />
+            </ScreenFooter>
+        </>
+    );
+}
