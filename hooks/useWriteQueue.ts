@@ -8,7 +8,7 @@ import { getTargetId } from '@/domain/writes/writeOrder';
 import type { Write } from '@/domain/writes/writeSchema';
 import { useServices } from '@/hooks/useServices';
 
-export interface FailedWrite {
+interface FailedWrite {
     id: string;
     write: Write;
     errorCode: AppErrorCode;

@@ -9,7 +9,7 @@ import type { Stores } from '@/stores/createStores';
 import { encodeReplicaChanges } from '@/stores/replicaStorage';
 import { encodeWriteRemovals } from '@/stores/writeQueueStorage';
 
-export interface SyncDependencies {
+interface SyncDependencies {
     http: AxiosInstance;
     stores: Stores;
     keyValueStorage: KeyValueStorage;
