@@ -12,7 +12,7 @@ const serviceAccountFileSchema = z.string().transform((filePath, context) => {
     } catch {
         // The caught error can quote the private key.
         context.addIssue('Expected the path of a readable service account key in JSON format');
-        return z.NEVER;
+        return null;
     }
 });
 
