@@ -17,8 +17,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
                         {children}
                     </View>
                 </BottomSheetModalProvider>
+                <PortalHost />
             </ConfirmationProvider>
-            <PortalHost />
         </OverlayCountContext>
     );
 }

@@ -2,6 +2,7 @@ import { Dialog } from 'heroui-native/dialog';
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
 import { useOverlayRegistration } from '@/hooks/useOverlayRegistration';
@@ -12,6 +13,8 @@ import {
     type RequestConfirmation,
 } from '@/hooks/useConfirmation';
 import { useIsPlayerModeActive } from '@/hooks/usePlayerMode';
+
+const CONTENT_ANIMATION = { entering: FadeIn.duration(200), exiting: FadeOut.duration(150) };
 
 interface PendingConfirmation extends ConfirmationRequest {
     resolve: (isConfirmed: boolean) => void;
@@ -56,6 +59,7 @@ export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProp
                 <Dialog.Overlay />
                 <Dialog.Content
                     isSwipeable={false}
+                    animation={CONTENT_ANIMATION}
                     aria-label={request.title}
                     aria-labelledby={undefined}
                     className="w-full max-w-sm self-center"

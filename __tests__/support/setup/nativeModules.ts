@@ -40,6 +40,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
     ...jest.requireActual<object>('./BottomSheetModal'),
 }));
 
+// Dragging needs measured layouts and the UI thread, so only end-to-end tests cover it.
+jest.mock('react-native-sortables', () => jest.requireActual<object>('./sortables'));
+
 // FlashList renders nothing until it has measured itself and its items.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
