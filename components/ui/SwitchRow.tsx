@@ -2,9 +2,7 @@ import { Switch } from 'heroui-native/switch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconTile } from './IconTile';
-import type { ListRowProps } from './ListRow';
-import { Text } from './Text';
+import { ListRow, type ListRowProps } from './ListRow';
 import { useThemeColor } from './theme';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone' | 'leading'> {
@@ -12,35 +10,29 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'i
     onChange: (isSelected: boolean) => unknown;
 }
 
-export function SwitchRow({
-    title,
-    description,
-    icon,
-    tone,
-    leading,
-    isSelected,
-    onChange,
-}: SwitchRowProps): ReactElement {
+/** The whole row is the control. The `Switch` on top of it only draws the state. */
+export function SwitchRow({ isSelected, onChange, ...rowProps }: SwitchRowProps): ReactElement {
     const offColor = useThemeColor('field-border');
     const onColor = useThemeColor('accent');
     return (
-        <View className="min-h-15 flex-row items-center gap-3 py-2.5">
-            {icon && <IconTile icon={icon} tone={tone} />}
-            {leading}
-            <View className="flex-1">
-                <Text>{title}</Text>
-                {description ? <Text variant="caption">{description}</Text> : null}
+        <View className="justify-center">
+            <ListRow
+                role="switch"
+                aria-checked={isSelected}
+                onPress={() => onChange(!isSelected)}
+                className="pr-16"
+                {...rowProps}
+            />
+            <View aria-hidden className="pointer-events-none absolute right-0">
+                <Switch
+                    tabIndex={-1}
+                    isSelected={isSelected}
+                    animation={{ backgroundColor: { value: [offColor, onColor] } }}
+                    className="h-7.5! w-13!"
+                >
+                    <Switch.Thumb className="size-6.5!" />
+                </Switch>
             </View>
-            <Switch
-                aria-label={title}
-                isSelected={isSelected}
-                onSelectedChange={onChange}
-                hitSlop={10}
-                animation={{ backgroundColor: { value: [offColor, onColor] } }}
-                className="h-7.5! w-13!"
-            >
-                <Switch.Thumb className="size-6.5!" />
-            </Switch>
         </View>
     );
 }
