@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
 
 import type { Creation, WorldItem } from '@/domain/records';
+import { createQueryMatcher, normalizeSearchText } from '@/domain/searchText';
 
 export interface LabeledPicture {
     id: string;
@@ -9,10 +9,6 @@ export interface LabeledPicture {
     imageKey: string;
     /** Normalized once, so that a keystroke only compares strings. */
     searchText: string;
-}
-
-function normalizeSearchText(text: string): string {
-    return deburr(text).toLowerCase();
 }
 
 /** Returns the first picture of each approved creation, with the creation's id. */
@@ -53,8 +49,7 @@ export function listProfilePictures(worldItems: WorldItem[], creations: Creation
     return uniqBy(pictures, ({ imageKey }) => imageKey);
 }
 
-/** Returns the pictures whose text contains every word of `query`. */
 export function searchPictures(pictures: LabeledPicture[], query: string): LabeledPicture[] {
-    const terms = normalizeSearchText(query).split(/\s+/);
-    return pictures.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+    const matchesQuery = createQueryMatcher(query);
+    return pictures.filter(({ searchText }) => matchesQuery(searchText));
 }

@@ -31,8 +31,12 @@ export function listDates(firstDate: string, dayCount: number): string[] {
     return range(dayCount).map((offset) => shiftDate(firstDate, offset));
 }
 
-/** Returns the dates of the week that contains `date` and starts on `firstWeekday` (0 for Sunday). */
-export function listWeekDates(date: string, firstWeekday: number): string[] {
+/** Returns the first date of the week that contains `date` and starts on `firstWeekday` (0 for Sunday). */
+export function getWeekStart(date: string, firstWeekday: number): string {
     const indexInWeek = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-    return listDates(shiftDate(date, -indexInWeek), DAYS_PER_WEEK);
+    return shiftDate(date, -indexInWeek);
+}
+
+export function listWeekDates(date: string, firstWeekday: number): string[] {
+    return listDates(getWeekStart(date, firstWeekday), DAYS_PER_WEEK);
 }

@@ -1,22 +1,21 @@
 import { cn } from 'heroui-native/utils';
-import Signpost from 'lucide-react-native/icons/signpost';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
+import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
 import type { Activity } from '@/domain/records';
 
-/** A choice shows its options side by side until one is chosen. */
-export function ActivityPicture({
-    activity,
-    className,
-}: {
+interface ActivityPictureProps {
     activity: Activity;
     className?: string;
-}): ReactElement {
-    const { imageKey, choiceOptions, chosenOptionId } = activity;
-    if (choiceOptions.length === 0) {
+}
+
+/** A choice shows all of its options until one is chosen. */
+export function ActivityPicture({ activity, className }: ActivityPictureProps): ReactElement {
+    if (!isAwaitingChoice(activity)) {
+        const { imageKey } = getActivityLabel(activity);
         return (
             <MediaImage
                 mediaKey={imageKey}
@@ -25,17 +24,15 @@ export function ActivityPicture({
             />
         );
     }
-
-    const shownOptions = choiceOptions.filter(({ id }) => chosenOptionId === null || id === chosenOptionId);
     return (
-        <View className={cn('flex-row gap-0.5 overflow-hidden', className)}>
-            {shownOptions.map((option) => (
-                <MediaImage
-                    key={option.id}
-                    mediaKey={option.imageKey}
-                    placeholder={{ icon: Signpost, tone: 'accent', iconSize: 14 }}
-                    className="flex-1"
-                />
+        <View
+            className={cn(
+                'flex-row flex-wrap content-center justify-center gap-0.5 overflow-hidden bg-accent-soft',
+                className,
+            )}
+        >
+            {activity.choiceOptions.map(({ id, imageKey }) => (
+                <MediaImage key={id} mediaKey={imageKey} className="aspect-square w-[47%] rounded-lg" />
             ))}
         </View>
     );

@@ -1,3 +1,4 @@
+import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
@@ -18,6 +19,7 @@ interface DayActionsSheetProps extends SheetProps {
     day: PlanDayRef;
     activities: Activity[];
     onRepeat: () => void;
+    onPrint: () => void;
 }
 
 export function DayActionsSheet({
@@ -26,6 +28,7 @@ export function DayActionsSheet({
     day,
     activities,
     onRepeat,
+    onPrint,
 }: DayActionsSheetProps): ReactElement {
     const { t } = useTranslation();
     const { resetPlanDay } = usePlanActions();
@@ -56,6 +59,7 @@ export function DayActionsSheet({
                     description={t('plan.day.repeatDescription')}
                     onPress={onRepeat}
                 />
+                <ListRow icon={Printer} title={t('print.title')} onPress={onPrint} />
                 <ListRow
                     icon={RotateCcw}
                     title={t('plan.day.reset')}

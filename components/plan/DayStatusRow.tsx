@@ -9,19 +9,29 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { DAYS_PER_WEEK, shiftDate } from '@/domain/planDates';
-import type { PlanDayRef } from '@/domain/planDays';
+import { DAYS_PER_WEEK, getWeekStart, shiftDate } from '@/domain/planDates';
+import type { PlanDay } from '@/domain/records';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { usePlanDay } from '@/hooks/usePlanDays';
 import { useIsPlanDaySaved } from '@/hooks/useSavedOnPhone';
 
 import type { DateSelectionProps } from './calendar/WeekStrip';
+import { formatPlanDate } from './formatPlanDate';
 
-/** The line below the week strip: whether the day plays offline, and buttons that stand in for a swipe. */
+/** The line below the week strip: whether the day plays offline, and the button alternative to a swipe. */
 export function DayStatusRow({ day, onSelect }: DateSelectionProps): ReactElement {
     const { t } = useTranslation();
+    const planDay = usePlanDay(day.profileId, day.date);
+    const weekStart = getWeekStart(day.date, useFirstWeekday());
     return (
-        <View className="flex-row items-center justify-end">
-            <SavedStatus day={day} />
+        <View className="flex-row items-center">
+            {planDay?.activities.length ? (
+                <SavedStatus planDay={planDay} />
+            ) : (
+                <Text variant="caption" className="flex-1">
+                    {t('plan.calendar.weekOf', { date: formatPlanDate(weekStart, 'd MMMM') })}
+                </Text>
+            )}
             <IconButton
                 icon={ChevronLeft}
                 color="muted"
@@ -40,11 +50,9 @@ export function DayStatusRow({ day, onSelect }: DateSelectionProps): ReactElemen
     );
 }
 
-function SavedStatus({ day }: { day: PlanDayRef }): ReactElement | null {
+function SavedStatus({ planDay }: { planDay: PlanDay }): ReactElement {
     const { t } = useTranslation();
-    const planDay = usePlanDay(day.profileId, day.date);
     const isSaved = useIsPlanDaySaved(planDay);
-    if (!planDay?.activities.length) return null;
     return (
         <View className="flex-1 flex-row items-center gap-1.5">
             <Icon

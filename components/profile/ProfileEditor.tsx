@@ -11,9 +11,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { StackHeader } from '@/components/shell/Header';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { List } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import type { Profile } from '@/domain/records';
@@ -69,27 +68,25 @@ export function ProfileEditor({ profile }: { profile: Profile | null }): ReactEl
                     placeholder={t('profile.supportNotesPlaceholder')}
                     description={t('profile.supportNotesDescription')}
                 />
-                <Card className="py-1">
-                    <List>
-                        <VoiceField control={form.control} />
+                <ListCard>
+                    <VoiceField control={form.control} />
+                    <ListRow
+                        hasChevron
+                        icon={SlidersHorizontal}
+                        tone="accent"
+                        title={t('profile.player.title')}
+                        description={t('profile.player.description')}
+                        onPress={() => setIsPlayerSheetOpen(true)}
+                    />
+                    {profile && (
                         <ListRow
-                            hasChevron
-                            icon={SlidersHorizontal}
-                            tone="accent"
-                            title={t('profile.player.title')}
-                            description={t('profile.player.description')}
-                            onPress={() => setIsPlayerSheetOpen(true)}
+                            icon={Trash}
+                            tone="danger"
+                            title={t('profile.delete')}
+                            onPress={confirmDeletion}
                         />
-                        {profile && (
-                            <ListRow
-                                icon={Trash}
-                                tone="danger"
-                                title={t('profile.delete')}
-                                onPress={confirmDeletion}
-                            />
-                        )}
-                    </List>
-                </Card>
+                    )}
+                </ListCard>
             </ScreenScrollView>
             <ScreenFooter>
                 <Button

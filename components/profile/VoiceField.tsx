@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
 import { useUser } from '@/hooks/useUser';
 import { useVoices } from '@/hooks/useVoices';
@@ -16,11 +17,8 @@ export function VoiceField({ control }: { control: ProfileControl }): ReactEleme
     const accountVoiceId = useUser()?.defaultVoiceId;
     const { value: voiceId, onChange } = useController({ control, name: 'defaultVoiceId' }).field;
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-    function getVoiceName(id: string | undefined): string | undefined {
-        const voice = voices.find((candidate) => candidate.id === id);
-        return voice?.kind === 'cloned' ? t('voicePicker.ownVoice') : voice?.name;
-    }
+    const accountVoice = voices.find(({ id }) => id === accountVoiceId);
+    const profileVoice = voices.find(({ id }) => id === voiceId);
 
     return (
         <>
@@ -29,7 +27,7 @@ export function VoiceField({ control }: { control: ProfileControl }): ReactEleme
                 icon={AudioLines}
                 tone="story"
                 title={t('profile.voice')}
-                value={getVoiceName(voiceId ?? accountVoiceId)}
+                value={getVoiceName(profileVoice ?? accountVoice, t)}
                 onPress={() => setIsSheetOpen(true)}
             />
             <VoicePickerSheet
@@ -37,7 +35,7 @@ export function VoiceField({ control }: { control: ProfileControl }): ReactEleme
                 onClose={() => setIsSheetOpen(false)}
                 selectedVoiceId={voiceId}
                 onSelect={onChange}
-                defaultOption={{ voiceName: getVoiceName(accountVoiceId), onSelect: () => onChange(null) }}
+                defaultOption={{ voiceName: getVoiceName(accountVoice, t), onSelect: () => onChange(null) }}
             />
         </>
     );

@@ -49,9 +49,9 @@ export function useWorldItemEditor(control: ProfileControl): WorldItemEditorStat
 
     async function confirmDeletion({ id, label }: WorldItemDraft): Promise<void> {
         const isConfirmed = await requestConfirmation({
-            title: t('profile.world.deleteTitle', { label }),
+            title: t('profile.world.deleteTitle'),
             message: t('profile.world.deleteMessage', { label }),
-            confirmLabel: t('common.delete'),
+            confirmLabel: t('profile.world.deleteConfirm', { label }),
             isDestructive: true,
         });
         if (!isConfirmed) return;

@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 interface PictureTileProps extends PropsWithChildren {
     label: string;
     onPress: () => unknown;
+    /** Takes the label's second line. */
     caption?: string;
     accessibilityLabel?: string;
     className?: string;
@@ -24,14 +25,19 @@ export function PictureTile({
     return (
         <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={className}>
             <View className="mb-1.5 aspect-square w-full overflow-hidden rounded-3xl">{children}</View>
-            <Text numberOfLines={2} className="text-center font-medium text-sm">
-                {label}
-            </Text>
-            {caption ? (
-                <Text variant="caption" numberOfLines={1} className="text-center">
-                    {caption}
+            <View className="-mx-1">
+                <Text
+                    numberOfLines={caption === undefined ? 2 : 1}
+                    className="text-center font-medium text-sm"
+                >
+                    {label}
                 </Text>
-            ) : null}
+                {caption ? (
+                    <Text variant="caption" numberOfLines={1} className="text-center">
+                        {caption}
+                    </Text>
+                ) : null}
+            </View>
         </Touchable>
     );
 }

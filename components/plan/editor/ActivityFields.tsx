@@ -3,10 +3,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { List } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/activityDraft';
 
@@ -68,12 +67,10 @@ export function ActivityFields({ form, profileId, suggestedTime }: ActivityField
             {kind === 'choice' && titleField}
             {kind === 'choice' && <ChoiceOptionsField control={control} profileId={profileId} />}
             <View className="gap-2">
-                <Card className="py-1">
-                    <List>
-                        <TimeField control={control} suggestedTime={suggestedTime} />
-                        {kind !== 'creation' && <TimerField control={control} />}
-                    </List>
-                </Card>
+                <ListCard>
+                    <TimeField control={control} suggestedTime={suggestedTime} />
+                    {kind !== 'creation' && <TimerField control={control} />}
+                </ListCard>
                 <Text variant="caption" className="px-4">
                     {t('plan.editor.scheduleNote')}
                 </Text>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MediaImage } from '@/components/media/MediaImage';
 import { Button } from '@/components/ui/Button';
 import { PictureTile } from '@/components/ui/PictureTile';
+import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { TileGrid } from '@/components/ui/TileGrid';
 import { searchPictures, type LabeledPicture } from '@/domain/activityPictures';
 
@@ -31,13 +31,7 @@ export function PictureGrid({ pictures, onSelect }: PictureGridProps): ReactElem
     return (
         <>
             {pictures.length > PAGE_SIZE && (
-                <TextField
-                    label={t('plan.editor.search')}
-                    value={query}
-                    onChangeText={handleSearch}
-                    autoCorrect={false}
-                    returnKeyType="search"
-                />
+                <SearchField label={t('plan.editor.search')} query={query} onChange={handleSearch} />
             )}
             {matches.length === 0 && (
                 <Text className="py-8 text-center text-muted">{t('plan.editor.noResults')}</Text>

@@ -42,7 +42,7 @@ export function RecentActivities({ day, hasTimes, onSelect }: RecentActivitiesPr
                         caption={hasTimes && activity.time ? formatTime(activity.time) : undefined}
                         accessibilityLabel={t('plan.editor.useRecent', { title: activity.title })}
                         onPress={() => onSelect(activity)}
-                        className="w-24"
+                        className="w-25"
                     >
                         <ActivityPicture activity={activity} className="flex-1" />
                     </PictureTile>

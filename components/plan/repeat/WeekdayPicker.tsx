@@ -44,31 +44,32 @@ export function WeekdayPicker({ sourceDate, weekdays, onChange }: WeekdayPickerP
                 value={selectedPreset?.value ?? weekdays}
                 onChange={onChange}
             />
-            <View className="flex-row gap-0.5">
+            <View className="flex-row gap-1">
                 {weekDates.map((date) => {
                     const isSelected = weekdays.includes(getWeekday(date));
                     return (
                         <Touchable
                             key={date}
                             role="checkbox"
+                            hitSlop={2}
                             aria-checked={isSelected}
                             aria-label={formatPlanDate(date, 'EEEE')}
                             onPress={() => onChange(xor(weekdays, [getWeekday(date)]))}
                             className={cn(
-                                'flex-1 items-center gap-1 rounded-[20px] py-2.5',
-                                isSelected ? 'bg-accent' : 'bg-surface-muted',
+                                'flex-1 items-center gap-1 rounded-2xl border py-2.5',
+                                isSelected ? 'border-accent bg-accent-soft' : 'border-border',
                             )}
                         >
                             <Text
                                 variant="caption"
                                 maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
-                                className={cn('font-medium', isSelected && 'text-accent-foreground')}
+                                className={cn('font-medium', isSelected && 'text-accent')}
                             >
                                 {formatPlanDate(date, 'EEE')}
                             </Text>
                             <Icon
                                 icon={isSelected ? Check : Plus}
-                                color={isSelected ? 'accent-foreground' : 'muted'}
+                                color={isSelected ? 'accent' : 'muted'}
                                 size={16}
                             />
                         </Touchable>

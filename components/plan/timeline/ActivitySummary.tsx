@@ -36,7 +36,7 @@ function listDetails(activity: Activity, creation: Creation | null, t: TFunction
         describeChoice(activity, t),
         timerSeconds && t('plan.status.timer', { duration: formatDuration(timerSeconds, t) }),
     ]);
-    return details.length > 0 ? details : [t('plan.status.activity')];
+    return details.length > 0 || activity.replacedActivity ? details : [t('plan.status.activity')];
 }
 
 /** The picture, title and status line of an activity. */
@@ -67,13 +67,15 @@ export function ActivitySummary({
                 >
                     {title}
                 </Text>
-                <Text
-                    variant="caption"
-                    numberOfLines={2}
-                    className={cn(isNow && 'text-accent', isDone && 'text-success')}
-                >
-                    {details.join(' · ')}
-                </Text>
+                {details.length > 0 && (
+                    <Text
+                        variant="caption"
+                        numberOfLines={2}
+                        className={cn(isNow && 'text-accent', isDone && 'text-success')}
+                    >
+                        {details.join(' · ')}
+                    </Text>
+                )}
                 {replacedActivity && (
                     <Text variant="caption" numberOfLines={1} className="text-warning">
                         {t('plan.status.insteadOf', { title: replacedActivity.title })}

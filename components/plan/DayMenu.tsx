@@ -1,0 +1,56 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PrintSheet } from '@/components/print/PrintSheet';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { PlanDayRef } from '@/domain/planDays';
+import type { Activity } from '@/domain/records';
+import { getPlanDayPath } from '@/services/writeRequests';
+
+import { DayActionsSheet } from './DayActionsSheet';
+import { formatPlanDate } from './formatPlanDate';
+import { RepeatDaySheet } from './repeat/RepeatDaySheet';
+
+export function DayMenu({ day, activities }: { day: PlanDayRef; activities: Activity[] }): ReactElement {
+    const { t } = useTranslation();
+    const [openSheet, setOpenSheet] = useState<'actions' | 'repeat' | 'print' | null>(null);
+    const closeSheet = (): void => setOpenSheet(null);
+
+    return (
+        <>
+            <Touchable
+                aria-label={t('plan.day.options')}
+                onPress={() => setOpenSheet('actions')}
+                className="-mr-1 p-1"
+            >
+                <View className="size-10 items-center justify-center rounded-full border border-border bg-surface">
+                    <Icon icon={Ellipsis} />
+                </View>
+            </Touchable>
+            <DayActionsSheet
+                isOpen={openSheet === 'actions'}
+                onClose={closeSheet}
+                day={day}
+                activities={activities}
+                onRepeat={() => setOpenSheet('repeat')}
+                onPrint={() => setOpenSheet('print')}
+            />
+            <RepeatDaySheet
+                isOpen={openSheet === 'repeat'}
+                onClose={closeSheet}
+                day={day}
+                activities={activities}
+            />
+            <PrintSheet
+                isOpen={openSheet === 'print'}
+                onClose={closeSheet}
+                contentType="day"
+                pdfPath={`${getPlanDayPath(day)}/pdf`}
+                title={formatPlanDate(day.date)}
+            />
+        </>
+    );
+}
