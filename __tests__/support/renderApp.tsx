@@ -17,6 +17,12 @@ routeContext.keys().forEach((key) => {
     routeContext(key);
 });
 
+/** On Android, expo-router restores the previous launch's history unless the context has a new identity. */
+function replaceRouteContext(): void {
+    const contextCopy = Object.assign(routeContext.bind(null), routeContext);
+    jest.requireMock('@/providers/routeContext').routeContext = contextCopy;
+}
+
 interface RenderAppOptions extends Records {
     url?: string;
     /** `synced` (the default) starts signed in with the records and their media on the phone. */
@@ -65,6 +71,7 @@ export async function renderApp({
 
     async function launchApp(initialUrl: string): Promise<DevAdapters> {
         const adapters = { ...phone.startProcess(), ...adapterOverrides };
+        replaceRouteContext();
         focusManager.setFocused(true);
         connectDeviceEvents(phone, initialUrl);
         render(<AppRoot adapters={adapters} apiBaseUrl={API_BASE_URL} />);

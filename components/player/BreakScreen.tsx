@@ -29,14 +29,15 @@ export function BreakScreen(): ReactElement {
             footer={<MainButton icon={ThumbsUp} label={t('player.break.ready')} onPress={endBreak} />}
         >
             <MessageLayout picture={{ tone: 'story', icon: Hand }} title={t('player.break.request')}>
-                <View className="w-full max-w-sm gap-2.5">
+                <View className="w-full max-w-md flex-row gap-3">
                     <SecondaryButton
+                        isTile
                         tone="warning"
                         icon={HandHelping}
                         label={t('player.break.help')}
                         onPress={() => speakText(t('player.break.help'))}
                     />
-                    <MyStoriesButton />
+                    <MyStoriesButton isTile />
                 </View>
             </MessageLayout>
         </PlayerFrame>

@@ -6,12 +6,13 @@ import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
 
 import { SecondaryButton } from './frame/PlayerButtons';
 
-export function MyStoriesButton(): ReactElement {
+export function MyStoriesButton({ isTile }: { isTile?: boolean }): ReactElement {
     const { t } = useTranslation();
     const { openMyStories } = usePlayerSessionActions();
     return (
         <SecondaryButton
             tone="story"
+            isTile={isTile}
             icon={BookOpen}
             label={t('player.myStories.title')}
             onPress={openMyStories}

@@ -52,7 +52,7 @@ function ViewerActions({ creation: { id, profileId } }: { creation: Creation }):
     );
 }
 
-function ViewerSkeleton(): ReactElement {
+export function ViewerSkeleton(): ReactElement {
     return (
         <Screen>
             <StackHeader dismissal="close" />

@@ -30,7 +30,11 @@ export function PageLayout({ page, progressKey, isCurrent, children }: PageLayou
         Math.max(bodyHeight - textHeight, bodyHeight * MIN_PICTURE_HEIGHT_FRACTION),
     );
     return (
-        <View aria-hidden={!isCurrent} className={isLandscape ? 'flex-1 flex-row' : 'flex-1 items-center'}>
+        <View
+            testID={isCurrent ? 'current-page' : undefined}
+            aria-hidden={!isCurrent}
+            className={isLandscape ? 'flex-1 flex-row' : 'flex-1 items-center'}
+        >
             <View className="items-center" style={{ width: columnWidth }}>
                 <View className="overflow-hidden rounded-4xl">
                     <PlaybackImage

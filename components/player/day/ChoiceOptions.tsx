@@ -23,10 +23,12 @@ interface ChoiceOptionsProps {
 }
 
 export function ChoiceOptions({ options, width, onChoose }: ChoiceOptionsProps): ReactElement {
-    const { deviceScale, textScale } = usePlayerLayout();
+    const { isLandscape, deviceScale, textScale } = usePlayerLayout();
     const { fontScale } = useWindowDimensions();
     const optionWidth = (width - OPTION_GAP * (options.length - 1)) / options.length;
-    const isStacked = optionWidth < MIN_OPTION_WIDTH * textScale * fontScale;
+    const isNarrow = optionWidth < MIN_OPTION_WIDTH * textScale * fontScale;
+    // In landscape, a stack would put the last option out of sight.
+    const isStacked = isNarrow && !isLandscape;
     return (
         <View className={isStacked ? 'flex-col' : 'flex-row'} style={{ gap: OPTION_GAP }}>
             {options.map((option, index) => (
@@ -48,8 +50,12 @@ export function ChoiceOptions({ options, width, onChoose }: ChoiceOptionsProps):
                         placeholder={OPTION_PLACEHOLDERS[index]}
                     />
                     <PlayerText
-                        variant="label"
-                        className={isStacked ? 'flex-1 px-3' : 'self-stretch py-2 text-center'}
+                        variant={isNarrow && isLandscape ? 'caption' : 'label'}
+                        className={
+                            isStacked
+                                ? 'flex-1 px-3'
+                                : 'self-stretch py-2 text-center font-medium text-foreground'
+                        }
                     >
                         {option.title}
                     </PlayerText>

@@ -21,7 +21,9 @@ import type { ActivityActions } from './useActivityActions';
 /** The card's border and padding. */
 const CARD_INSET = 15;
 const SIDE_COLUMN_WIDTH = 104;
-const PICTURE_HEIGHT_FRACTIONS = { portrait: 0.42, landscape: 0.68 };
+const PORTRAIT_HEIGHT_FRACTION = 0.42;
+const LANDSCAPE_TITLE_HEIGHT = 82;
+const LANDSCAPE_TIMER_HEIGHT = 82;
 
 function NowBadge({ time }: Pick<Activity, 'time'>): ReactElement {
     const { t } = useTranslation();
@@ -49,7 +51,9 @@ export function CurrentActivityCard({
     const { settings } = usePlayback();
     const { isLandscape, columnWidth, bodyHeight } = usePlayerLayout();
     const innerWidth = columnWidth - 2 * (SCREEN_MARGIN + CARD_INSET);
-    const maxPictureHeight = bodyHeight * PICTURE_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
+    const maxPictureHeight = isLandscape
+        ? bodyHeight - LANDSCAPE_TITLE_HEIGHT - (activity.timerSeconds === null ? 0 : LANDSCAPE_TIMER_HEIGHT)
+        : bodyHeight * PORTRAIT_HEIGHT_FRACTION;
     const isChoosing = isAwaitingChoice(activity);
     const { title } = getActivityLabel(activity);
     const heading = (

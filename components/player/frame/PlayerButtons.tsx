@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
@@ -61,7 +61,19 @@ export function MainButton({ label, icon, onPress, variant = 'accent' }: MainBut
     );
 }
 
-export function SecondaryButton({ label, icon, onPress, tone }: PlayerAction & { tone: Tone }): ReactElement {
+interface SecondaryButtonProps extends PlayerAction {
+    tone: Tone;
+    /** A tile puts a large icon above the label, and shares its row with other tiles. */
+    isTile?: boolean;
+}
+
+export function SecondaryButton({
+    label,
+    icon,
+    onPress,
+    tone,
+    isTile = false,
+}: SecondaryButtonProps): ReactElement {
     const { registerTap } = usePlayback();
     const { background, text } = TONE_CLASS_NAMES[tone];
     return (
@@ -71,12 +83,13 @@ export function SecondaryButton({ label, icon, onPress, tone }: PlayerAction & {
                 if (registerTap()) onPress();
             }}
             className={cn(
-                'min-h-16 flex-row items-center justify-center gap-2.5 rounded-3xl px-6 py-2',
+                'items-center justify-center rounded-3xl',
+                isTile ? 'grow basis-32 gap-1 px-2 py-4' : 'min-h-16 flex-row gap-2.5 px-6 py-2',
                 background,
             )}
         >
-            <Icon icon={icon} color={tone} size={28} />
-            <Text className={cn('shrink font-semibold text-xl', text)}>{label}</Text>
+            <Icon icon={icon} color={tone} size={isTile ? 56 : 28} />
+            <Text className={cn('shrink text-center font-semibold text-xl', text)}>{label}</Text>
         </Touchable>
     );
 }
@@ -109,9 +122,9 @@ export function ListenButton({
     const { t } = useTranslation();
     return (
         <IconButton
-            icon={isPlaying ? Square : Volume2}
+            icon={isPlaying ? CircleStop : Volume2}
             color="accent"
-            iconSize={isPlaying ? 26 : 32}
+            iconSize={32}
             accessibilityLabel={t(isPlaying ? 'player.stopListening' : 'player.listen')}
             onPress={toggleNarration}
             className={cn('size-16 bg-accent-soft', className)}

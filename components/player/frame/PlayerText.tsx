@@ -12,7 +12,7 @@ export const TEXT_VARIANTS = {
     step: { fontSize: 28, lineHeight: 36, className: 'font-semibold' },
     label: { fontSize: 19, lineHeight: 25, className: 'font-medium' },
     message: { fontSize: 20, lineHeight: 28, className: 'text-muted' },
-    caption: { fontSize: 15, lineHeight: 21, className: 'text-muted' },
+    caption: { fontSize: 16, lineHeight: 21, className: 'text-muted' },
 };
 
 interface PlayerTextProps extends Omit<TextProps, 'style'> {

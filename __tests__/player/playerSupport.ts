@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+
+import { actAndSettle } from '@/__tests__/support/device';
+import { buildApprovedCreation, buildPlanDay, buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
+import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import type { Activity, Creation, PlayerSettings, Profile } from '@/domain/records';
+import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
+import { TAP_PAUSE_MS } from '@/domain/tapDebounce';
+import { createPlayerSession, playerStore, type PlayerTarget } from '@/stores/playerStore';
+
+type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+
+/** A Monday. */
+export const TODAY = '2026-01-05';
+
+/** Freezes the clock on the morning of `TODAY`. The test file must call `jest.mock('expo-speech')`. */
+export function setUpPlayerTests(): void {
+    beforeEach(() => {
+        jest.useFakeTimers({
+            now: new Date(`${TODAY}T08:00`),
+            doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+        });
+        jest.clearAllMocks();
+        jest.mocked(Speech.speak).mockImplementation((_text, options) => options?.onDone?.());
+        jest.mocked(Speech.stop).mockResolvedValue();
+    });
+    afterEach(() => {
+        jest.useRealTimers();
+    });
+}
+
+export function buildRoutine(overrides: Parameters<typeof buildApprovedCreation>[0] = {}): Creation {
+    const pages = [{ text: 'I wet my hands.' }, { text: 'I use soap.' }, { text: 'I dry my hands.' }];
+    return buildApprovedCreation({ type: 'routine', title: 'Washing hands', pages, ...overrides });
+}
+
+export function buildProfileWithSettings(settings: Partial<PlayerSettings>): Profile {
+    return buildProfile({ playerSettings: { ...DEFAULT_PLAYER_SETTINGS, ...settings } });
+}
+
+function renderPlayer(target: PlayerTarget, { prepare, ...options }: AppOptions): Promise<TestApp> {
+    return renderApp({
+        profiles: [buildProfile()],
+        ...options,
+        prepare(context) {
+            const store = context.services.stores.persisted.getStore(playerStore);
+            store.setState({ session: createPlayerSession(target), startDate: TODAY });
+            return prepare?.(context);
+        },
+    });
+}
+
+export function renderCreationPlayer(creation: Creation, options: AppOptions = {}): Promise<TestApp> {
+    return renderPlayer(
+        { kind: 'creation', profileId: PROFILE_ID, creationId: creation.id },
+        { creations: [creation], ...options },
+    );
+}
+
+export function renderPlanPlayer(
+    activities: Partial<Activity>[],
+    options: AppOptions = {},
+): Promise<TestApp> {
+    const planDays = [buildPlanDay({ activities }), ...(options.planDays ?? [])];
+    return renderPlayer({ kind: 'plan', profileId: PROFILE_ID, date: TODAY }, { ...options, planDays });
+}
+
+export function getServerActivities(app: TestApp): Activity[] {
+    return app.server.getData().planDays[`${PROFILE_ID}/${TODAY}`]?.activities ?? [];
+}
+
+export function getButton(name: string | RegExp): ReturnType<typeof screen.getByRole> {
+    return screen.getByRole('button', { name });
+}
+
+export function getSpokenTexts(): string[] {
+    return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
+}
+
+export function advanceTime(durationMs: number): Promise<void> {
+    return actAndSettle(() => jest.advanceTimersByTime(durationMs));
+}
+
+export function pressWithoutPause(name: string | RegExp): Promise<void> {
+    return actAndSettle(() => fireEvent.press(getButton(name)));
+}
+
+/** Presses the buttons in order, each after the pause that the main buttons require. */
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) {
+        await advanceTime(TAP_PAUSE_MS);
+        await pressWithoutPause(name);
+    }
+}
+
+export function invokeGateAction(): Promise<void> {
+    const gate = getButton('Leave Player mode');
+    const [{ name: actionName }] = gate.props.accessibilityActions;
+    return actAndSettle(() => fireEvent(gate, 'accessibilityAction', { nativeEvent: { actionName } }));
+}
+
+export async function exitPlayerMode(): Promise<void> {
+    await invokeGateAction();
+    await pressButtons('Leave');
+}
