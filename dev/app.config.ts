@@ -10,6 +10,9 @@ const config: ExpoConfig = {
     plugins: [],
     platforms: ['ios', 'android', 'web'],
     icon: '../assets/icon.png',
+    // The other native settings hold paths that are relative to the repository root.
+    ios: { bundleIdentifier: productionConfig.ios?.bundleIdentifier },
+    android: { package: productionConfig.android?.package },
     web: { output: 'single', favicon: '../assets/favicon.png' },
 };
 
