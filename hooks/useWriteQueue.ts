@@ -22,9 +22,17 @@ export interface DroppedRequest {
     creationId: string;
     pageId: string | null;
     errorCode: AppErrorCode;
+    /** The index of the page that made the server refuse a request for the whole creation. */
+    refusedPageIndex: number | null;
     /** The text of a dropped chat message. */
     text: string | null;
     dismiss: () => void;
+}
+
+/** Returns 2 for the field path `pages.2.sceneDescription`. */
+function parsePageIndex(fieldPath = ''): number | null {
+    const [collection, index] = fieldPath.split('.');
+    return collection === 'pages' && index !== undefined ? Number(index) : null;
 }
 
 function useQueueSelection<Selection>(select: (entries: QueuedWrite[]) => Selection): Selection {
@@ -82,12 +90,13 @@ export function useDroppedRequests(creationId?: string): DroppedRequest[] {
     );
     return useMemo(
         () =>
-            droppedEntries.map(({ id, write, errorCode }) => ({
+            droppedEntries.map(({ id, write, errorCode, errorFields }) => ({
                 id,
                 type: write.type,
                 creationId: getTargetId(write),
                 pageId: 'pageId' in write ? write.pageId : null,
                 errorCode: errorCode ?? 'unknown',
+                refusedPageIndex: 'pageId' in write ? null : parsePageIndex(errorFields?.[0]),
                 text: write.type === 'sendChatMessage' ? write.body.text : null,
                 dismiss: () => {
                     writeQueue.discardWrite(id);

@@ -13,7 +13,10 @@ export interface WriteQueue {
     /** Shows `write` synchronously and resolves once it is on disk. If storing fails, undoes it and rejects. */
     enqueueWrite: (write: Write) => Promise<void>;
     markSent: (writeId: string) => void;
-    recordResult: (writeId: string, result: Pick<QueuedWrite, 'status' | 'errorCode'>) => void;
+    recordResult: (
+        writeId: string,
+        result: Pick<QueuedWrite, 'status' | 'errorCode' | 'errorFields'>,
+    ) => void;
     retryWrite: (writeId: string) => void;
     discardWrite: (writeId: string) => void;
 }

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { getBackoffDelay } from '@/domain/backoff';
-import { getErrorCode } from '@/domain/errors';
+import { AppError, getErrorCode } from '@/domain/errors';
 import type { QueuedWrite } from '@/domain/writes/queuedWrite';
 import { getSendableWrites } from '@/domain/writes/writeOrder';
 import { getFailureOutcome } from '@/domain/writes/writeOutcome';
@@ -64,7 +64,8 @@ export function startWriteSender({
             if (outcome === 'retry') {
                 return false;
             }
-            writeQueue.recordResult(id, { status: outcome, errorCode: getErrorCode(error) });
+            const errorFields = error instanceof AppError ? Object.keys(error.fieldErrors) : [];
+            writeQueue.recordResult(id, { status: outcome, errorCode: getErrorCode(error), errorFields });
         }
         return true;
     }

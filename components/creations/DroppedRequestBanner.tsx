@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useCreation } from '@/hooks/useCreations';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { openPaywall } from '@/hooks/usePaywall';
 import type { DroppedRequest } from '@/hooks/useWriteQueue';
@@ -17,6 +18,8 @@ interface DroppedRequestBannerProps {
 export function DroppedRequestBanner({ request, onRetry }: DroppedRequestBannerProps): ReactElement {
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
+    const type = useCreation(request.creationId)?.type ?? 'story';
+    const { refusedPageIndex } = request;
 
     function getAction(): { label: string; onPress: () => void } {
         switch (request.errorCode) {
@@ -36,6 +39,11 @@ export function DroppedRequestBanner({ request, onRetry }: DroppedRequestBannerP
         <Banner
             tone="danger"
             icon={CircleAlert}
+            title={
+                refusedPageIndex === null
+                    ? undefined
+                    : t(`editor.${type}.pageLabel`, { number: refusedPageIndex + 1 })
+            }
             message={getErrorMessage(request.errorCode)}
             action={getAction()}
         />

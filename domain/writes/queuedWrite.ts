@@ -19,6 +19,8 @@ export const queuedWriteSchema = z.object({
      */
     status: z.enum(['storing', 'unsent', 'sent', 'accepted', 'failed', 'dropped']),
     errorCode: z.custom<AppErrorCode>((value) => typeof value === 'string').nullable(),
+    /** The field paths that the error response named. */
+    errorFields: z.array(z.string()).optional(),
 });
 
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
