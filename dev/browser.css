@@ -1,4 +1,5 @@
 /* On a phone, a multiline TextInput grows with its text. */
 textarea {
     field-sizing: content;
+    resize: none;
 }

@@ -52,7 +52,7 @@ export function ChatWelcome({ profile, requestedType, onSend }: ChatWelcomeProps
                 className="grow py-2"
                 picture={<ProfilePortraits profile={profile} worldItems={worldItems} />}
                 title={t('chat.welcomeTitle', { name: profile.name })}
-                message={t('chat.welcomeMessage', { name: profile.name })}
+                message={t('chat.welcomeMessage')}
             />
             <Text variant="fieldLabel">{t('chat.examplesTitle')}</Text>
             <Card className="py-1">

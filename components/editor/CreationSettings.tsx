@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
 import { getSharedOutfit } from '@/domain/pageEditing';
 import { resolveVoiceId } from '@/domain/personalization';
@@ -35,9 +36,9 @@ export function CreationSettings({
         getSharedOutfit(creation.pages) ?? profile.defaultOutfit ?? t('editor.outfit.chip'),
     );
 
-    function getVoiceName(voiceId: string | null): string | undefined {
-        const voice = user && voices.find(({ id }) => id === resolveVoiceId({ voiceId }, profile, user));
-        return voice?.kind === 'cloned' ? t('voicePicker.ownVoice') : voice?.name;
+    function resolveVoiceName(voiceId: string | null): string | undefined {
+        const voice = voices.find(({ id }) => user && id === resolveVoiceId({ voiceId }, profile, user));
+        return getVoiceName(voice, t);
     }
 
     function saveVoice(voiceId: string | null): void {
@@ -48,7 +49,7 @@ export function CreationSettings({
         <View className="flex-row flex-wrap gap-x-2">
             <Chip
                 icon={AudioLines}
-                label={t('editor.voice', { name: getVoiceName(creation.voiceId) })}
+                label={t('editor.voice', { name: resolveVoiceName(creation.voiceId) })}
                 onPress={() => setOpenSheetName('voice')}
             />
             <Chip
@@ -62,7 +63,7 @@ export function CreationSettings({
                 onClose={() => setOpenSheetName(null)}
                 selectedVoiceId={creation.voiceId}
                 onSelect={saveVoice}
-                defaultOption={{ voiceName: getVoiceName(null), onSelect: () => saveVoice(null) }}
+                defaultOption={{ voiceName: resolveVoiceName(null), onSelect: () => saveVoice(null) }}
             />
             <SharedOutfitSheet
                 isOpen={openSheetName === 'outfit'}

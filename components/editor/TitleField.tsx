@@ -29,6 +29,7 @@ export function TitleField({ creation }: { creation: Creation }): ReactElement {
                 iconSize={20}
                 accessibilityLabel={t('editor.editTitle')}
                 onPress={() => inputRef.current?.focus()}
+                className="-mr-2"
             />
         </View>
     );

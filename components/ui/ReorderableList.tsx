@@ -31,6 +31,8 @@ export function ReorderableList<Item extends { id: string }>({
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            // The default of 5 cancels a drag that starts moving at once.
+            dragActivationFailOffset={48}
             enableActiveItemSnap={false}
             itemEntering={null}
             itemExiting={null}

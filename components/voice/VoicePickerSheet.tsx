@@ -101,12 +101,12 @@ function VoiceList({
                         onPress={() => handleSelect(null)}
                     />
                 )}
-                {selectableVoices.map(({ id, kind, name }) => (
+                {selectableVoices.map((voice) => (
                     <VoiceRow
-                        key={id}
-                        voiceId={id}
-                        name={kind === 'stock' ? name : t('voicePicker.ownVoice')}
-                        isSelected={id === selectedVoiceId}
+                        key={voice.id}
+                        voice={voice}
+
+                        isSelected={voice.id === selectedVoiceId}
                         onSelect={handleSelect}
                         sample={sample}
                     />

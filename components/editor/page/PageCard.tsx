@@ -59,7 +59,7 @@ export const PageCard = memo(function PageCard({
                         savedText={page.text}
                         label={t('editor.page.text', { page: pageLabel })}
                         placeholder={t('editor.page.textPlaceholder')}
-                        className="font-normal text-base leading-5.5"
+                        className="font-normal text-[15px] leading-5.25"
                     />
                     <PageErrors page={page} />
                     <PageBadges page={page} pageLabel={pageLabel} profile={profile} openSheet={openSheet} />

@@ -27,7 +27,7 @@ export function OutfitField({ profile, pages, ...fieldProps }: OutfitFieldProps)
         <View className="gap-2">
             <TextField
                 label={t('editor.outfit.label', { name: profile.name })}
-                placeholder={profile.defaultOutfit ?? undefined}
+                placeholder={t('editor.outfit.placeholder')}
                 description={
                     profile.defaultOutfit
                         ? t('editor.outfit.defaultDescription', { outfit: profile.defaultOutfit })

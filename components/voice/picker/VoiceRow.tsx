@@ -8,18 +8,22 @@ import { IconTile } from '@/components/ui/IconTile';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Voice } from '@/domain/records';
 import type { VoiceSample } from '@/hooks/useVoiceSample';
 
+import { getVoiceName } from '../getVoiceName';
+
 interface VoiceRowProps {
-    voiceId: string;
-    name: string;
+    voice: Voice;
     isSelected: boolean;
     onSelect: (voiceId: string) => void;
     sample: VoiceSample;
 }
 
-export function VoiceRow({ voiceId, name, isSelected, onSelect, sample }: VoiceRowProps): ReactElement {
+export function VoiceRow({ voice, isSelected, onSelect, sample }: VoiceRowProps): ReactElement {
     const { t } = useTranslation();
+    const voiceId = voice.id;
+    const name = getVoiceName(voice, t);
     const isLoading = sample.loadingVoiceId === voiceId;
     const isActive = isLoading || sample.playingVoiceId === voiceId;
     return (
