@@ -24,7 +24,7 @@ interface ChainOptions {
     isIntermediateCa?: boolean;
 }
 
-export interface AppStoreSigner {
+interface AppStoreSigner {
     rootFingerprint: string;
     x5c: string[];
     sign(payload: object, x5c?: string[]): Promise<string>;

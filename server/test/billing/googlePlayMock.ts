@@ -11,7 +11,7 @@ import type { GooglePlayOptions } from '../../src/integrations/billing/googlePla
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.dayleaf.mobile/purchases';
 const CLIENT_EMAIL = 'billing@example.com';
 
-export interface GooglePlayMock {
+interface GooglePlayMock {
     options: GooglePlayOptions;
     acknowledgedTokens: string[];
     /** Adds an active, unacknowledged subscription and returns its purchase token. */
