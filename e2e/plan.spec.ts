@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+import { nextMonday } from 'date-fns/nextMonday';
+
+import { listDates } from '@/domain/planDates';
+import { toPlanDate } from '@/domain/planDays';
+
+import { expect, getButton, signIn, test } from './support/fixtures';
+import type { TestAccount } from './support/testAccount';
+
+const MONDAY = toPlanDate(nextMonday(new Date()));
+const TITLES = ['Breakfast', 'School', 'Swimming'];
+
+async function fetchTitlesByDate(account: TestAccount) {
+    const { planDays } = await account.fetchAccountData();
+    return Object.fromEntries(
+        planDays.map(({ date, activities }) => [date, activities.map(({ title }) => title)]),
+    );
+}
+
+async function getTop(locator: Locator) {
+    return locator.evaluate((element) => element.getBoundingClientRect().top);
+}
+
+/** Moves in small steps, because the list ignores a pointer that jumps before the drag has begun. */
+async function dragVertically(page: Page, handle: Locator, distance: number) {
+    const { x, y, width, height } = await handle.evaluate((element) => element.getBoundingClientRect());
+    await handle.hover();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + distance, {
+        steps: Math.round(Math.abs(distance)),
+    });
+    await page.mouse.up();
+}
+
+test.beforeEach(async ({ page, account }) => {
+    const profile = await account.createProfile();
+    for (const title of TITLES) await account.createActivity({ profileId: profile.id, date: MONDAY, title });
+    await signIn(page, account);
+    await page.goto(`/plan?date=${MONDAY}`);
+});
+
+test('dragging an activity reorders the day', async ({ page, account }) => {
+    const distance =
+        (await getTop(getButton(page, /^Swimming/))) - (await getTop(getButton(page, /^Breakfast/)));
+
+    await dragVertically(page, page.getByTestId('drag-handle').first(), distance);
+
+    await expect
+        .poll(() => fetchTitlesByDate(account))
+        .toEqual({ [MONDAY]: ['School', 'Swimming', 'Breakfast'] });
+});
+
+test('three taps repeat a Monday for the school week', async ({ page, account }) => {
+    await getButton(page, 'Day options').tap();
+    await getButton(page, /^Repeat this day/).tap();
+    await getButton(page, 'Copy to 4 days').tap();
+
+    const expectedTitlesByDate = Object.fromEntries(listDates(MONDAY, 5).map((date) => [date, TITLES]));
+    await expect.poll(() => fetchTitlesByDate(account)).toEqual(expectedTitlesByDate);
+});
