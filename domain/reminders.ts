@@ -5,7 +5,7 @@ import { toPlanDate, type PlanDayRef } from '@/domain/planDays';
 import type { PlanDay } from '@/domain/records';
 
 /** iOS keeps only 64 scheduled notifications per app. */
-export const REMINDER_MAX_COUNT = 60;
+const REMINDER_MAX_COUNT = 60;
 
 /** Holds no name or title, because a reminder is shown on the lock screen. */
 export interface Reminder extends PlanDayRef {

@@ -11,6 +11,7 @@ import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { createTextSchema } from '@/components/ui/createTextSchema';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import limits from '@/generated/limits.json';
@@ -18,8 +19,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useShowError } from '@/hooks/useErrorMessage';
 import { useAccountActions, useUser } from '@/hooks/useUser';
 import { showToast } from '@/native/showToast';
-
-import { InfoRow } from './InfoRow';
 
 export function AccountScreen(): ReactElement {
     const { t } = useTranslation();

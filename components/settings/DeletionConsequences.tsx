@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { useStoreSubscription } from '@/hooks/useStoreSubscription';
 
-import { InfoRow } from './InfoRow';
 import { SettingsIntro } from './SettingsIntro';
 
 export function DeletionConsequences(): ReactElement {

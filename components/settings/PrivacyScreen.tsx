@@ -9,14 +9,13 @@ import { StackHeader } from '@/components/shell/Header';
 import { LegalLinks } from '@/components/shell/LegalLinks';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useShowError } from '@/hooks/useErrorMessage';
 import { useAccountActions, useUser } from '@/hooks/useUser';
-
-import { InfoRow } from './InfoRow';
 
 const FACTS = [
     { name: 'photos', icon: Images },

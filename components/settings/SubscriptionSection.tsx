@@ -12,6 +12,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
 import { findNewestClonedVoice } from '@/domain/clonedVoice';
 import type { User } from '@/domain/records';
@@ -65,7 +66,7 @@ function DefaultVoiceRow({ voiceId }: { voiceId: string }): ReactElement {
                 icon={AudioLines}
                 tone="story"
                 title={t('settings.defaultVoice')}
-                value={voice?.kind === 'cloned' ? t('voicePicker.ownVoice') : voice?.name}
+                value={getVoiceName(voice, t)}
                 onPress={() => setIsPickerOpen(true)}
             />
             <VoicePickerSheet

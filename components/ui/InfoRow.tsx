@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/components/ui/theme';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './theme';
 
 interface InfoRowProps {
     icon: LucideIcon;
