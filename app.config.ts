@@ -15,16 +15,17 @@ const photosPermission = 'Dayleaf uses the photos and videos you choose for prof
 const microphonePermission =
     'Dayleaf uses the microphone when you dictate a message, film a video or record your voice for narration.';
 
-const { API_BASE_URL, EAS_BUILD_PROFILE, EAS_PROJECT_ID } = process.env;
+const apiBaseUrl = process.env.API_BASE_URL;
+const buildProfile = process.env.EAS_BUILD_PROFILE;
 const firebaseFiles = getFirebaseFiles();
 
 // The server that answers the API also serves the share links. Both systems verify only HTTPS hosts.
-const linkHosts = API_BASE_URL?.startsWith('https://') ? [new URL(API_BASE_URL).hostname] : [];
+const linkHosts = apiBaseUrl?.startsWith('https://') ? [new URL(apiBaseUrl).hostname] : [];
 
-if ((EAS_BUILD_PROFILE === 'preview' || EAS_BUILD_PROFILE === 'production') && linkHosts.length === 0) {
-    throw new Error(`A ${EAS_BUILD_PROFILE} build requires API_BASE_URL to be an https:// URL.`);
+if ((buildProfile === 'preview' || buildProfile === 'production') && linkHosts.length === 0) {
+    throw new Error(`A ${buildProfile} build requires API_BASE_URL to be an https:// URL.`);
 }
-if (EAS_BUILD_PROFILE === 'production' && !firebaseFiles) {
+if (buildProfile === 'production' && !firebaseFiles) {
     throw new Error('A production build requires GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST.');
 }
 
@@ -93,9 +94,9 @@ const config: ExpoConfig = {
         ...(firebaseFiles ? firebasePlugins : []),
     ],
     extra: {
-        apiBaseUrl: API_BASE_URL,
+        apiBaseUrl,
         hasFirebase: firebaseFiles !== null,
-        eas: { projectId: EAS_PROJECT_ID },
+        eas: { projectId: process.env.EAS_PROJECT_ID },
     },
 };
 

@@ -3,7 +3,8 @@
  * @returns {{ android: string, ios: string } | null}
  */
 function getFirebaseFiles() {
-    const { GOOGLE_SERVICES_JSON: android, GOOGLE_SERVICES_PLIST: ios } = process.env;
+    const android = process.env.GOOGLE_SERVICES_JSON;
+    const ios = process.env.GOOGLE_SERVICES_PLIST;
     return android && ios ? { android, ios } : null;
 }
 

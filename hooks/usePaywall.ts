@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { isHigherTier, type PaidTier } from '@/domain/billing';
 
-import { useTier } from './useUser';
+import { useServices } from './useServices';
 
 export type PaywallReason = 'quota' | 'narration' | 'voice' | 'manage';
 
@@ -27,14 +27,16 @@ export function openPaywall(request: PaywallRequest): void {
 /** For the Paywall screen. However the screen is closed, its request ends when it unmounts. */
 export function usePaywallRequest(): { reason: PaywallReason; requiredTier: PaidTier } {
     const [{ reason, onPurchased }] = useState(requestStore.getState);
-    const tier = useTier();
+    const { stores } = useServices();
     const requiredTier = reason === 'voice' ? 'voice' : 'standard';
 
-    const endRequest = useEffectEvent(() => {
-        requestStore.setState(DEFAULT_REQUEST, true);
-        if (!isHigherTier(requiredTier, tier)) onPurchased?.();
-    });
-    useEffect(() => () => endRequest(), []);
+    useEffect(() => {
+        return () => {
+            requestStore.setState(DEFAULT_REQUEST, true);
+            const { user } = stores.accountData.getState();
+            if (user && !isHigherTier(requiredTier, user.tier)) onPurchased?.();
+        };
+    }, [stores, requiredTier, onPurchased]);
 
     return { reason, requiredTier };
 }

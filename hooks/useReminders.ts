@@ -1,9 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit/array';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
-import type { PlanDayRef } from '@/domain/planDays';
 import { reminderStore } from '@/stores/reminderStore';
 
 import { useShowError } from './useErrorMessage';
@@ -61,13 +60,13 @@ export function useReminderDelivery(): void {
     const isSignedIn = useSession().status === 'signed_in';
     const selectProfile = useSelectProfile();
 
-    const openPlan = useEffectEvent(({ profileId, date }: PlanDayRef) => {
-        if (isPlayerModeActive || !isSignedIn) return;
-        selectProfile(profileId);
-        router.navigate({ pathname: '/plan', params: { date } });
-    });
-
-    useEffect(() => notifications.onReminderPress((day) => openPlan(day)), [notifications]);
+    useEffect(() => {
+        return notifications.onReminderPress(({ profileId, date }) => {
+            if (isPlayerModeActive || !isSignedIn) return;
+            selectProfile(profileId);
+            router.navigate({ pathname: '/plan', params: { date } });
+        });
+    }, [notifications, isPlayerModeActive, isSignedIn, selectProfile]);
 
     useEffect(() => {
         notifications.setForegroundAlerts(!isPlayerModeActive);

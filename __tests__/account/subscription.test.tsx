@@ -306,7 +306,7 @@ describe('voice setup', () => {
 
     it.each([
         ['ready', 'Your voice is ready'],
-        ['failed', "We couldn't copy your voice"],
+        ['failed', "Let's record it again"],
     ] as const)('shows the state %s after a push event', async (state, expectedTitle) => {
         const voice = buildClonedVoice({ state: 'processing' });
         const app = await renderVoiceSetup({ voices: [voice] });

@@ -38,6 +38,7 @@ export function CheckoutFooter({
     const offer = offers.find(({ tier }) => tier === selectedTier);
     const isPurchase = action === 'subscribe' || action === 'upgrade' || action === 'downgrade';
     const isOfferMissing = isPurchase && !offer && !isLoading;
+    const hasTerms = !isPurchase || offer !== undefined;
     const names = { tier: t(`paywall.tiers.${selectedTier}`), store: subscription?.storeName };
 
     function getButtonProps(): ButtonProps {
@@ -66,9 +67,11 @@ export function CheckoutFooter({
             <CheckoutNotice checkout={checkout} isOffline={isOffline} isOfferMissing={isOfferMissing} />
             <Button {...getButtonProps()} />
             <View>
-                <Text variant="caption" className="-mb-2 text-center">
-                    {t(`paywall.terms.${action}`, names)}
-                </Text>
+                {hasTerms && (
+                    <Text variant="caption" className="-mb-2 text-center">
+                        {t(`paywall.terms.${action}`, { ...names, price: offer?.price })}
+                    </Text>
+                )}
                 <LegalLinks />
             </View>
         </ScreenFooter>

@@ -15,12 +15,13 @@ import { useTier } from '@/hooks/useUser';
 
 const SCENE_NAMES: SceneName[] = ['dentist', 'park', 'pool'];
 
-/** In a lower window, the pictures would push the prices out of view. */
-const MIN_HEIGHT_FOR_PICTURES = 700;
+/** In a lower window, the pictures and the large title would push the prices out of view. */
+const FULL_LAYOUT_MIN_HEIGHT = 700;
 
 export function PaywallIntro({ reason }: { reason: PaywallReason }): ReactElement {
     const { t } = useTranslation();
     const { height, fontScale } = useWindowDimensions();
+    const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
     const tier = useTier();
     const subscription = useStoreSubscription();
 
@@ -34,7 +35,7 @@ export function PaywallIntro({ reason }: { reason: PaywallReason }): ReactElemen
 
     return (
         <>
-            {height / fontScale >= MIN_HEIGHT_FOR_PICTURES && (
+            {!isCompact && (
                 <View aria-hidden className="flex-row gap-2.5">
                     {SCENE_NAMES.map((name) => (
                         <Image
@@ -47,8 +48,10 @@ export function PaywallIntro({ reason }: { reason: PaywallReason }): ReactElemen
                 </View>
             )}
             <View className="gap-2">
-                <Text variant="display">{t(`paywall.title.${reason}`)}</Text>
-                <Text className="text-muted">{message}</Text>
+                <Text variant={isCompact ? 'title' : 'display'}>{t(`paywall.title.${reason}`)}</Text>
+                <Text variant={isCompact ? 'secondary' : 'body'} className="text-muted">
+                    {message}
+                </Text>
             </View>
             {subscription?.isInGracePeriod && (
                 <Banner

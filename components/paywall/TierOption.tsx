@@ -19,6 +19,7 @@ interface TierOptionProps {
     isSelected: boolean;
     isDisabled: boolean;
     onSelect: (tier: Tier) => void;
+    className?: string;
 }
 
 export function TierOption({
@@ -29,6 +30,7 @@ export function TierOption({
     isSelected,
     isDisabled,
     onSelect,
+    className,
 }: TierOptionProps): ReactElement {
     const { t } = useTranslation();
     return (
@@ -40,6 +42,7 @@ export function TierOption({
             className={cn(
                 'flex-row gap-2.5 rounded-3xl border-2 bg-surface px-3.5 py-3 shadow-surface',
                 isSelected ? 'border-accent' : 'border-surface',
+                className,
             )}
         >
             <SelectionIndicator role="radio" isSelected={isSelected} />

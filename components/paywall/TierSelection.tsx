@@ -1,6 +1,7 @@
+import { cn } from 'heroui-native/utils';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { StackHeader } from '@/components/shell/Header';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,8 @@ import { CheckoutFooter } from './CheckoutFooter';
 import { PaywallIntro } from './PaywallIntro';
 import { TierOption } from './TierOption';
 
+const COLUMN_LAYOUT_MIN_WIDTH = 640;
+
 interface TierSelectionProps {
     user: User;
     reason: PaywallReason;
@@ -23,6 +26,8 @@ interface TierSelectionProps {
 export function TierSelection({ user, reason, suggestedTier }: TierSelectionProps): ReactElement {
     const { t } = useTranslation();
     const [selectedTier, setSelectedTier] = useState(suggestedTier);
+    const { width, height, fontScale } = useWindowDimensions();
+    const hasColumns = width > height && width / fontScale >= COLUMN_LAYOUT_MIN_WIDTH;
     const offerState = useOffers();
     const checkout = useCheckout(user);
     const isBusy = checkout.pendingRequestType !== null;
@@ -45,7 +50,11 @@ export function TierSelection({ user, reason, suggestedTier }: TierSelectionProp
             />
             <ScreenScrollView className="pb-2">
                 <PaywallIntro reason={reason} />
-                <View role="radiogroup" aria-label={t('paywall.plans')} className="gap-2.5">
+                <View
+                    role="radiogroup"
+                    aria-label={t('paywall.plans')}
+                    className={cn('gap-2.5', hasColumns && 'flex-row')}
+                >
                     {TIERS.map((tier) => (
                         <TierOption
                             key={tier}
@@ -56,6 +65,7 @@ export function TierSelection({ user, reason, suggestedTier }: TierSelectionProp
                             isSelected={tier === selectedTier}
                             isDisabled={isBusy}
                             onSelect={setSelectedTier}
+                            className={cn(hasColumns && 'flex-1')}
                         />
                     ))}
                 </View>

@@ -20,7 +20,7 @@ export interface ListRowProps extends Pick<
     icon?: LucideIcon;
     tone?: Tone;
     leading?: ReactNode;
-    /** The current setting, shown at the end of the row. */
+    /** The current setting, shown beside the title, or below it when both do not fit. */
     value?: string;
     trailing?: ReactNode;
     hasChevron?: boolean;
@@ -55,14 +55,16 @@ export function ListRow({
             {icon && <IconTile icon={icon} tone={tone} />}
             {leading}
             <View className="flex-1">
-                <Text className={cn(tone === 'danger' && 'text-danger')}>{title}</Text>
+                <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                    <Text className={cn('max-w-full', tone === 'danger' && 'text-danger')}>{title}</Text>
+                    {value ? (
+                        <Text variant="secondary" numberOfLines={1} className="max-w-full">
+                            {value}
+                        </Text>
+                    ) : null}
+                </View>
                 {description ? <Text variant="caption">{description}</Text> : null}
             </View>
-            {value ? (
-                <Text variant="secondary" numberOfLines={1} className="max-w-[40%]">
-                    {value}
-                </Text>
-            ) : null}
             {trailing ? <View>{trailing}</View> : null}
             {hasChevron && <Icon icon={ChevronRight} color="muted" />}
         </Touchable>

@@ -1,12 +1,19 @@
+import type { Page } from '@playwright/test';
+
 import demoAccounts from '@/dev/demoAccounts.json';
 
+import { captureMainScreen, captureScreen } from './captureScreen';
 import { openDrawerItem, waitForRecordedSeconds } from '../support/accountSteps';
 import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
+import { createTodayPlan, startPlayerMode } from '../support/player';
 import { runDevCommand } from '../support/runDevCommand';
-import { captureMainScreen, captureScreen } from './captureScreen';
 
 const LONGEST_NAME = 'Maximiliana Alexandrina Wolfeschlegelste';
+
+async function hideMetroErrorOverlay(page: Page) {
+    await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none !important }' });
+}
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -179,6 +186,30 @@ test('captures voice setup', async ({ page, account }) => {
     await getButton(page, 'Start recording').click();
     await expect(page.getByText('Microphone access is off')).toBeVisible();
     await captureScreen(page, 'voice-permission-denied');
+});
+
+// These two open a page of their own, because the `page` fixture fails on the logged error.
+test('captures the error screen', async ({ context }) => {
+    const page = await context.newPage();
+    await page.addInitScript(() => Object.defineProperty(window, 'indexedDB', { value: undefined }));
+    await page.goto('/');
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await hideMetroErrorOverlay(page);
+    await captureScreen(page, 'crash');
+});
+
+test('captures an error in Player mode', async ({ context, account }) => {
+    await createTodayPlan(account, (await account.createProfile()).id, [{ title: 'Breakfast' }]);
+    const page = await context.newPage();
+    await signIn(page, account);
+    await startPlayerMode(page, 'Start the day');
+    const accountData = await account.fetchAccountData();
+    const body = JSON.stringify(accountData).replace('"time":null', '"time":"invalid"');
+    await page.route(`${API_URL}/sync*`, (route) => route.fulfill({ json: JSON.parse(body) }));
+    await runDevCommand(page, 'Emit account.updated');
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await hideMetroErrorOverlay(page);
+    await captureScreen(page, 'crash-player');
 });
 
 test('captures the preview page', async ({ page, account }) => {

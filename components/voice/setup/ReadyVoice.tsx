@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,7 +48,7 @@ export function ReadyVoice({ voice, onRecordAgain }: ReadyVoiceProps): ReactElem
                     <Button
                         variant="secondary"
                         size="small"
-                        icon={isPlaying ? Square : Play}
+                        icon={isPlaying ? CircleStop : Play}
                         label={t(isPlaying ? 'voice.ready.stopSample' : 'voice.ready.playSample')}
                         isBusy={sample.loadingVoiceId !== null}
                         onPress={isPlaying ? sample.stopSample : () => sample.playSample(voice.id)}

@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,7 @@ export function RecorderButton({ draft, isSubmitting, onSubmit }: RecorderButton
         const time = formatClockDuration(Math.floor(recorder.durationSeconds));
         return (
             <Button
-                icon={Square}
+                icon={CircleStop}
                 label={t('voice.recorder.stopWithTime', { time })}
                 accessibilityLabel={t('voice.recorder.stop')}
                 onPress={recorder.stopRecording}

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -58,7 +58,7 @@ export function RecorderCard({
                     <Button
                         variant="secondary"
                         size="small"
-                        icon={isPlaying ? Square : Play}
+                        icon={isPlaying ? CircleStop : Play}
                         label={t(isPlaying ? 'voice.recorder.stopListening' : 'voice.recorder.listen')}
                         onPress={draft.togglePlayback}
                         className="min-w-30 grow"
