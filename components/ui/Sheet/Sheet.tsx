@@ -69,7 +69,11 @@ export function Sheet({
                     role="dialog"
                     aria-label={title}
                     onAccessibilityEscape={onClose}
-                    style={{ paddingBottom: insets.bottom }}
+                    style={{
+                        paddingBottom: insets.bottom,
+                        paddingLeft: insets.left,
+                        paddingRight: insets.right,
+                    }}
                 >
                     <ScreenColumn className="gap-3 pb-4">
                         <View className="flex-row items-center gap-2">
