@@ -21,7 +21,5 @@ export function createDefaultEnv(port: number): Record<string, string> {
         OPERATOR_NAME: 'Dayleaf',
         OPERATOR_EMAIL: 'support@example.com',
         LOG_LEVEL: 'warn',
-        // End-to-end tests register every account from one address.
-        REGISTRATIONS_PER_HOUR: '10000',
     };
 }

@@ -17,6 +17,8 @@ const server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
         DATABASE_URL: getDatabaseUrl(databaseName),
         MEDIA_DIRECTORY: mediaDirectory,
         AI_BASE_URL: undefined,
+        // The tests register every account from one address.
+        REGISTRATIONS_PER_HOUR: '10000',
     },
 });
 process.on('SIGTERM', () => server.kill());
