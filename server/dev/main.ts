@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import cors from 'cors';
-import { crossOriginResourcePolicy } from 'helmet';
 
 import demoAccounts from '../../dev/demoAccounts.json' with { type: 'json' };
 import { configSchema, parseEnv } from '../src/config.js';
@@ -67,8 +66,6 @@ try {
         middleware: [
             createDevRouter(mailer, fakeAi),
             cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 600 }),
-            // The browser preview has another origin, and embeds the media of a shared link by its URL.
-            crossOriginResourcePolicy({ policy: 'same-site' }),
         ],
     });
     registerExitHandlers(server);

@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import helmet, { xContentTypeOptions } from 'helmet';
 
 import type { Dependencies } from './dependencies.js';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.js';
@@ -27,8 +27,11 @@ import { createWebsiteRouter } from './website/website.routes.js';
 export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
     const app = express();
     app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+    app.disable('x-powered-by');
+    // No client revalidates a route's response: each is `no-store` or `immutable`.
+    app.disable('etag');
 
-    app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
+    app.use(createRequestLogger(dependencies.logger), xContentTypeOptions(), ...middleware);
     app.use(['/s', '/shared'], setShareHeaders);
     app.use(express.json({ limit: limits.jsonBodyMaxBytes }));
 
@@ -48,7 +51,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
     app.use(createAppLinkRouter(dependencies));
     app.use(createPrintRouter(dependencies));
     app.use(createBillingRouter(dependencies));
-    app.use(createWebsiteRouter(dependencies));
+    // The other security headers apply to HTML documents only.
+    app.use(helmet(), createWebsiteRouter(dependencies));
 
     app.use(rejectUnknownRoute);
     app.use(handleError);
