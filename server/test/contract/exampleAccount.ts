@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { createSilentWav } from '../../dev/fake-ai/minimalRenderers.js';
 import { insertClonedVoice } from '../account/insertClonedVoice.js';
@@ -11,9 +10,10 @@ import {
     insertApprovedCreation,
     uploadMedia,
 } from '../support/factories.js';
+import { readFixture } from '../support/readFixture.js';
 import type { TestServer } from '../support/testServer.js';
 
-const videoBytes = await readFile(new URL('../fixtures/videoWithLocation.mov', import.meta.url));
+const videoBytes = await readFixture('videoWithLocation.mov');
 const sampleBytes = await createSilentWav(26);
 
 export type ExampleAccount = Awaited<ReturnType<typeof createExampleAccount>>;

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { describe, expect, it } from 'vitest';
 
 import { setUpStory } from '../creations/setUpStory.js';
@@ -12,6 +10,7 @@ import {
     waitForCreation,
 } from '../support/creationFactories.js';
 import { uploadMedia, uploadPhoto } from '../support/factories.js';
+import { readFixture } from '../support/readFixture.js';
 import { setUpTestServer } from '../support/testServer.js';
 import type { TestUser } from '../support/testUser.js';
 
@@ -73,7 +72,7 @@ describe('PUT /pages/:id/photo', () => {
 describe('PUT /pages/:id/video', () => {
     it('adds a video that approval publishes', async () => {
         const { user, story } = await setUpStory(server);
-        const video = await readFile(new URL('../fixtures/videoWithLocation.mov', import.meta.url));
+        const video = await readFixture('videoWithLocation.mov');
         const videoKey = await uploadMedia(user, video);
 
         const response = await user.api.put(`/pages/${story.pages[0].id}/video`).send({ videoKey });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { BufferSource, Input, MP4, WEBM } from 'mediabunny';
 import sharp from 'sharp';
@@ -8,17 +7,16 @@ import { describe, expect, it } from 'vitest';
 import { createSilentWav } from '../../dev/fake-ai/minimalRenderers.js';
 import { limits } from '../../src/limits.js';
 import { uploadMedia } from '../support/factories.js';
+import { readFixture } from '../support/readFixture.js';
 import { setUpTestServer } from '../support/testServer.js';
+
+const ROTATED_VIDEOS = ['videoWithRotatedHevc.mov', 'videoWithRotatedAvc.mp4'];
 
 const server = await setUpTestServer();
 const user = await server.createUser();
 
 function createImage(width: number, height: number) {
     return sharp({ create: { width, height, channels: 3, background: 'teal' } });
-}
-
-function readFixture(name: string) {
-    return readFile(new URL(`../fixtures/${name}`, import.meta.url));
 }
 
 function postMedia(bytes: Buffer) {
@@ -29,6 +27,11 @@ function postMedia(bytes: Buffer) {
 
 async function uploadAndDownload(bytes: Buffer) {
     return user.api.get(`/media/${await uploadMedia(user, bytes)}`).responseType('blob');
+}
+
+async function readStoredTracks(fixtureName: string) {
+    const { body } = await uploadAndDownload(await readFixture(fixtureName));
+    return new Input({ source: new BufferSource(body), formats: [MP4, WEBM] }).getTracks();
 }
 
 const jpegBytes = await createImage(400, 400).jpeg().toBuffer();
@@ -75,27 +78,38 @@ describe('POST /media with a photo', () => {
 });
 
 describe('POST /media with a video', () => {
-    it('removes its location', async () => {
-        const video = await readFixture('videoWithLocation.mov');
-        expect(video.includes('+48.8577')).toBe(true);
-
-        const { body } = await uploadAndDownload(video);
-
-        expect(body.includes('+48.8577')).toBe(false);
-    });
-
-    it.each(['videoWithLocation.mov', 'videoWithOpus.webm'])(
-        'keeps both tracks of %s',
+    it.each(['videoWithLocation.mov', ...ROTATED_VIDEOS])(
+        'removes the location of %s',
         async (fixtureName) => {
-            const { body } = await uploadAndDownload(await readFixture(fixtureName));
+            const video = await readFixture(fixtureName);
+            expect(video.includes('+48.8577')).toBe(true);
 
-            const tracks = await new Input({
-                source: new BufferSource(body),
-                formats: [MP4, WEBM],
-            }).getTracks();
+            const { body } = await uploadAndDownload(video);
+
+            expect(body.includes('+48.8577')).toBe(false);
+        },
+    );
+
+    it.each([...ROTATED_VIDEOS, 'videoWithOpus.webm', 'videoWithAlacAndAac.mov'])(
+        'keeps the sound of %s',
+        async (fixtureName) => {
+            const tracks = await readStoredTracks(fixtureName);
+
             expect(tracks.map((track) => track.type)).toEqual(['video', 'audio']);
         },
     );
+
+    it.each(ROTATED_VIDEOS)('keeps the rotation of %s', async (fixtureName) => {
+        const [videoTrack] = await readStoredTracks(fixtureName);
+
+        expect(await videoTrack.getRotation()).toBe(90);
+    });
+
+    it('rejects one whose only audio track has an unsupported codec', async () => {
+        const response = await postMedia(await readFixture('videoWithAlac.mov'));
+
+        expect(response.body.code).toBe('unsupported_media');
+    });
 
     it('rejects more than 60 seconds', async () => {
         const response = await postMedia(await readFixture('video61Seconds.mp4'));

@@ -65,16 +65,20 @@ async function processVideo(input: Input, sourceBytes: Buffer): Promise<Processe
     const isWebm = (await input.getFormat()) === WEBM;
     const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'in-memory' });
     const output = new Output({ format, target: new BufferTarget() });
+    const videoTrack = await input.getPrimaryVideoTrack();
     const conversion = await Conversion.init({
         input,
         output,
-        tracks: 'primary',
+        // Every audio track is tried, because the primary one may have an unsupported codec.
+        video: (track) => ({ discard: track !== videoTrack }),
         tags: {},
         // An audio track can start before zero. There is no encoder here, so it must be shifted to be kept.
         copy: { shiftTolerance: Infinity },
         showWarnings: false,
     });
-    if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
+    const copiedTypes = conversion.utilizedTracks.map((track) => track.type);
+    const hasAudio = (await input.getAudioTracks()).length > 0;
+    if (!copiedTypes.includes('video') || (hasAudio && !copiedTypes.includes('audio'))) {
         throw createUnsupportedMediaError();
     }
     await conversion.execute();
