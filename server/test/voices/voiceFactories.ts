@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import { createSilentWav } from '../../dev/fake-ai/minimalRenderers.js';
-import { users } from '../../src/db/schema/index.js';
+import { runAccountWrite } from '../../src/db/accountWrite.js';
+import { purchases } from '../../src/db/schema/index.js';
 import type { Tier } from '../../src/modules/account/account.schemas.js';
-import { enqueueAccountNarration } from '../../src/modules/narration/narration.service.js';
+import { updateTier } from '../../src/modules/billing/purchaseWrites.js';
 import { uploadMedia } from '../support/factories.js';
 import type { TestServer } from '../support/testServer.js';
 import type { TestUser } from '../support/testUser.js';
@@ -23,8 +24,15 @@ export async function createClonedVoice(server: TestServer, user: TestUser) {
     return request.id;
 }
 
-/** Makes the changes that billing makes after a purchase or a lapse. */
+/** Ends the account's subscription, and buys `tier` unless it is the free tier. */
 export async function changeTier(server: TestServer, user: TestUser, tier: Tier) {
-    await server.db.update(users).set({ tier }).where(eq(users.id, user.id));
-    await enqueueAccountNarration(server.db, user.id);
+    await server.db.delete(purchases).where(eq(purchases.userId, user.id));
+    if (tier === 'free') {
+        await runAccountWrite(server.db, { userId: user.id }, updateTier);
+        return;
+    }
+    await user.api
+        .post('/billing/purchases')
+        .send({ billingStore: 'app_store', purchaseToken: `fake:${tier}:${user.id}:${randomUUID()}` })
+        .expect(200);
 }

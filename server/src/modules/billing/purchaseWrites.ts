@@ -6,7 +6,6 @@ import { getOnlyRow, type QueryExecutor } from '../../db/database.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import { type PurchaseRow, purchases, type UserRow, users } from '../../db/schema/index.js';
 import type { VerifiedPurchase } from '../../integrations/billing/purchaseVerifier.js';
-import { includesTier } from '../account/entitlements.js';
 import { enqueueAccountNarration } from '../narration/narration.service.js';
 
 type PurchaseKey = Pick<PurchaseRow, 'billingStore' | 'storePurchaseId'>;
@@ -106,8 +105,8 @@ export async function updateTier(write: AccountWrite): Promise<UserRow> {
             .where(eq(users.id, ownerId))
             .returning(),
     );
-    const isUpgrade = !includesTier(write.user.tier, user.tier);
-    if (isUpgrade) {
+    // A downgrade to the standard tier needs stock narration in place of the cloned voice.
+    if (user.tier !== write.user.tier) {
         await enqueueAccountNarration(tx, ownerId);
     }
     return user;
