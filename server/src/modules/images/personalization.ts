@@ -5,13 +5,13 @@ interface ReferenceImage extends ReferenceSubject {
     photoKey: string;
 }
 
-/** Returns the items whose label occurs in `sceneDescription`, in order of first mention. */
+/** Returns the items whose label occurs in `text`, in order of first mention. */
 export function findMentionedWorldItems<Item extends { label: string }>(
-    sceneDescription: string,
+    text: string,
     worldItems: Item[],
 ): Item[] {
     return worldItems
-        .map((item) => ({ item, index: findLabelIndex(sceneDescription, item.label) }))
+        .map((item) => ({ item, index: findLabelIndex(text, item.label) }))
         .filter(({ index }) => index !== -1)
         .sort((first, second) => first.index - second.index)
         .map(({ item }) => item);

@@ -20,11 +20,16 @@ export interface Scene {
     termCategory: ScreeningReply['category'];
 }
 
+/** A page added in the editor may have text only. */
+export function getSceneDescription(page: Pick<PageRow, 'text' | 'sceneDescription'>): string {
+    return page.sceneDescription || page.text;
+}
+
 export function describeScene(page: ScenePage, profile: ProfileRow, worldItems: WorldItemRow[]): Scene {
-    // A page added in the editor may have text only.
-    const sceneDescription = page.sceneDescription || page.text;
+    const sceneDescription = getSceneDescription(page);
     const outfit = resolveOutfit(page, profile);
-    const mentionedItems = findMentionedWorldItems(sceneDescription, worldItems).map(
+    // The scene's items come first, so they are the last to be dropped at AI_MAX_REFERENCE_IMAGES.
+    const mentionedItems = findMentionedWorldItems(`${sceneDescription}. ${page.text}`, worldItems).map(
         ({ id, kind, label, relation, photoKeys }) => ({ id, kind, label, relation, photoKeys }),
     );
     const names = [

@@ -22,8 +22,8 @@ const STYLE =
 const PEOPLE_RULES =
     'Keep each face, hairstyle, skin tone, build, pair of glasses and assistive device true to its reference ' +
     'image, and each pet, place and thing true to its own. Take no clothing or pose from the reference ' +
-    'images. Show each person once, relaxed, with a natural expression. Everyone is fully clothed. Any ' +
-    'swimwear is a swim shirt and shorts.';
+    'images. Show each person and pet of the reference images once, relaxed, with a natural expression. ' +
+    'Everyone is fully clothed. Any swimwear is a swim shirt and shorts.';
 
 const REVEALING_SWIMWEAR_PATTERN = /\b(?:bikinis?|speedos?|swim(?:ming)? (?:trunks|briefs))\b/giu;
 
