@@ -109,6 +109,27 @@ describe('a personal care scene', () => {
         expect(listImageRequests()).toMatchObject([{ referenceImageCount: 0 }]);
     });
 
+    it.each([
+        ['its outfit changes', { sceneDescription: 'Sam duscht.' }, { outfitOverride: 'pajamas' }],
+        ['it has text only and is saved again', { text: 'Ich dusche.', sceneDescription: '' }, {}],
+    ])("keeps the chat model's flag when %s", async (_description, firstPage, changes) => {
+        const { user, creation } = await setUpScene(firstPage);
+        stubScreeningReply({ category: 'personal_care', setting: 'a bathroom' });
+        await regenerateFirstImage(user, creation);
+
+        const { pages } = await editPage(user, creation, 0, changes);
+
+        expect(pages[0].isPersonalCare).toBe(true);
+    });
+
+    it('loses its flag with the outfit that caused it', async () => {
+        const { user, creation } = await setUpScene({ outfitOverride: 'underwear' });
+
+        const { pages } = await editPage(user, creation, 0, { outfitOverride: 'pajamas' });
+
+        expect(pages[0].isPersonalCare).toBe(false);
+    });
+
     it('is flagged from its save until the scene changes', async () => {
         const { user, creation } = await setUpScene({ sceneDescription: 'Sam showers.' });
 

@@ -6,6 +6,8 @@ import type { AccountWrite } from '../../db/accountWrite.js';
 import { type CreationRow, type PageRow, pages } from '../../db/schema/index.js';
 import { ApiError, requireRecord } from '../../errors.js';
 import { resolveVoiceSelection } from '../account/voiceSelection.js';
+import { getSceneDescription } from '../images/scene.js';
+import { classifyByTerms } from '../images/termScreening.js';
 import { enqueueNarration } from '../narration/narration.service.js';
 import { listPages, loadPageContext, updateCreation } from './creationRows.js';
 import {
@@ -46,18 +48,24 @@ export async function replacePages(
     }
 }
 
+/** The chat model may have set the flag, so it is kept until the scene changes, unless the outfit caused it. */
+function isStillPersonalCare(storedPage: PageRow, content: Omit<PageEdit, 'id'>): boolean {
+    return (
+        storedPage.isPersonalCare &&
+        getSceneDescription(storedPage) === getSceneDescription(content) &&
+        classifyByTerms([storedPage.outfitOverride ?? '']) !== 'personal_care'
+    );
+}
+
 function getPageChanges(
     { id, ...content }: PageEdit,
     storedPage: PageRow | undefined,
     context: PageContext,
 ): Omit<PageValues, 'id'> {
-    const isSceneUnchanged =
-        storedPage?.sceneDescription === content.sceneDescription &&
-        storedPage.outfitOverride === content.outfitOverride;
     const page = {
         ...content,
         inferredOutfit: storedPage?.inferredOutfit ?? '',
-        isPersonalCare: isSceneUnchanged && content.sceneDescription !== '' && storedPage.isPersonalCare,
+        isPersonalCare: storedPage !== undefined && isStillPersonalCare(storedPage, content),
     };
     return {
         ...content,
