@@ -9,8 +9,8 @@ export function createFakeMailer(): FakeMailer {
     const sentMail: Mail[] = [];
     return {
         sentMail,
-        sendMail({ to, subject, text }) {
-            sentMail.push({ to, subject, text });
+        sendMail(mail) {
+            sentMail.push(mail);
             return Promise.resolve();
         },
     };

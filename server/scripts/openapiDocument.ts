@@ -68,6 +68,7 @@ export function createOpenApiDocument(): ReturnType<OpenApiGeneratorV31['generat
             version: '1.0.0',
             description:
                 'A write may carry an `Idempotency-Key` header; a repeat succeeds and changes nothing. ' +
+                'It returns the first response, or an empty object once a record in that response is deleted. ' +
                 'A record or media key of another account is a 404, in a path or in a body.',
             'x-limits': limits,
         },

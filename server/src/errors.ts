@@ -76,6 +76,10 @@ export function createAccountDeletedError(): ApiError {
     return new ApiError('account_deleted', 'The account has been deleted.');
 }
 
+export function isAccountDeletedError(error: unknown): boolean {
+    return error instanceof ApiError && error.code === 'account_deleted';
+}
+
 /** A setup problem that the operator can fix. Entry points print its message without a stack trace. */
 export class StartupError extends Error {
     override readonly name = 'StartupError';

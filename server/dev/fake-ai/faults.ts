@@ -12,6 +12,8 @@ export const faultSchema = z.object({
     count: z.number().int().positive().optional(),
     /** Restricts the fault to requests whose text contains this string. */
     match: z.string().optional(),
+    /** The Retry-After header of a `rate_limit` fault. 1 when absent. */
+    retryAfterSeconds: z.number().int().min(0).optional(),
 });
 
 export type Fault = z.infer<typeof faultSchema>;
@@ -37,15 +39,19 @@ export function sendError(response: Response, status: number, code: string, mess
 }
 
 /** Sends the faulty response. A `latency` fault only waits, and leaves the response to the caller. */
-export async function applyFault(response: Response, { capability, fault, delayMs }: Fault): Promise<void> {
-    await setTimeout(delayMs ?? 0, undefined, { ref: false });
+export async function applyFault(
+    response: Response,
+    { capability, fault, delayMs = 0, retryAfterSeconds = 1 }: Fault,
+): Promise<void> {
+    await setTimeout(delayMs, undefined, { ref: false });
     if (fault === 'refusal' && capability === 'chat') {
         const message = { role: 'assistant', content: null, refusal: 'I cannot help with that.' };
         response.json({ choices: [{ index: 0, finish_reason: 'stop', message }] });
     } else if (fault === 'refusal') {
         sendError(response, 400, 'moderation_blocked', 'The safety system rejected the request.');
     } else if (fault === 'rate_limit') {
-        sendError(response.set('Retry-After', '1'), 429, 'rate_limit_exceeded', 'Rate limit exceeded.');
+        response.set('Retry-After', String(retryAfterSeconds));
+        sendError(response, 429, 'rate_limit_exceeded', 'Rate limit exceeded.');
     } else if (fault === 'server_error') {
         sendError(response, 500, 'server_error', 'Internal server error.');
     } else if (fault === 'malformed' && capability === 'chat') {

@@ -63,6 +63,19 @@ export async function runAccountWrite<Result>(
     });
 }
 
+/** Call it when deleting a record, so that its text does not survive in the result of an earlier write. */
+export async function eraseStoredResults({ tx, ownerId }: AccountWrite, recordId: string): Promise<void> {
+    await tx
+        .update(accountWrites)
+        .set({ result: {} })
+        .where(
+            and(
+                eq(accountWrites.ownerId, ownerId),
+                sql`strpos(${accountWrites.result}::text, ${recordId}) > 0`,
+            ),
+        );
+}
+
 async function findEarlierWrite(
     tx: Transaction,
     userId: string,

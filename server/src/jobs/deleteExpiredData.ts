@@ -11,7 +11,7 @@ import {
 } from '../db/schema/index.js';
 import type { Dependencies } from '../dependencies.js';
 import { getUsageDate } from '../modules/account/dailyLimit.js';
-import { deleteAbandonedMedia } from '../modules/media/mediaCleanup.js';
+import { deleteUnreferencedMedia } from '../modules/media/mediaCleanup.js';
 
 /** How long an offline phone can still replay a write, or refer to a file that it uploaded. */
 const RETENTION_DAYS = 30;
@@ -26,5 +26,5 @@ export async function deleteExpiredData({ db }: Dependencies): Promise<void> {
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
     await db.delete(dailyUsage).where(lt(dailyUsage.date, getUsageDate()));
     await db.delete(accountWrites).where(lt(accountWrites.createdAt, retentionStart));
-    await deleteAbandonedMedia(db, retentionStart);
+    await deleteUnreferencedMedia(db, retentionStart);
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CronItem } from 'graphile-worker';
 
 import type { JobPayloads } from '../db/jobQueue.js';
@@ -13,11 +14,15 @@ import { sendReportEmail } from '../modules/reports/reports.jobs.js';
 import { cloneVoice, deleteProviderVoice } from '../modules/voices/voices.jobs.js';
 import { deleteExpiredData } from './deleteExpiredData.js';
 
-type JobName = keyof JobPayloads;
+export type JobName = keyof JobPayloads;
 
-/** A handler can run more than once for one job, so it must be idempotent. */
+/** A handler can run more than once for one job, so it must be idempotent. `attemptNumber` starts at 1. */
 type JobHandlers = {
-    [Name in JobName]: (dependencies: Dependencies, payload: JobPayloads[Name]) => Promise<void>;
+    [Name in JobName]: (
+        dependencies: Dependencies,
+        payload: JobPayloads[Name],
+        attemptNumber: number,
+    ) => Promise<void>;
 };
 
 export const jobHandlers: JobHandlers = {
@@ -42,5 +47,6 @@ export const imageJobNames: JobName[] = ['generatePageImage'];
 /** `match` is a cron expression in UTC. */
 export const scheduledJobs: (CronItem & { task: JobName })[] = [
     { task: 'enqueueDueSubscriptions', match: '*/5 * * * *' },
-    { task: 'deleteExpiredData', match: '17 3 * * *' },
+    // The backfill runs it after a restart when no worker was running at that time.
+    { task: 'deleteExpiredData', match: '17 3 * * *', options: { backfillPeriod: millisecondsInDay } },
 ];

@@ -2,11 +2,9 @@ import { parseCronItems, type TaskList } from 'graphile-worker';
 
 import type { JobPayloads } from '../db/jobQueue.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
-import { imageJobNames, jobHandlers, scheduledJobs } from './tasks.js';
+import { runJob } from './runJob.js';
+import { imageJobNames, jobHandlers, type JobName, scheduledJobs } from './tasks.js';
 import { superviseWorkerPool } from './workerPool.js';
-
-type JobName = keyof JobPayloads;
 
 export function startWorker(dependencies: Dependencies): { stop(): Promise<void> } {
     const { config } = dependencies;
@@ -38,22 +36,9 @@ export function startWorker(dependencies: Dependencies): { stop(): Promise<void>
 
 function createTaskList(dependencies: Dependencies, names: JobName[]): TaskList {
     return Object.fromEntries(
-        names.map((name) => [name, (payload) => runJob(dependencies, name, payload as JobPayloads[JobName])]),
+        names.map((name) => [
+            name,
+            (payload, { job }) => runJob(dependencies, name, payload as JobPayloads[JobName], job),
+        ]),
     );
-}
-
-async function runJob<Name extends JobName>(
-    dependencies: Dependencies,
-    name: Name,
-    payload: JobPayloads[Name],
-): Promise<void> {
-    try {
-        await jobHandlers[name](dependencies, payload);
-    } catch (error) {
-        if (error instanceof ApiError && error.code === 'account_deleted') {
-            return;
-        }
-        // graphile-worker stores the message in its table, and the original can hold query parameters.
-        throw new Error(`Job ${name} failed`, { cause: error });
-    }
 }

@@ -1,15 +1,13 @@
 import { readdir } from 'node:fs/promises';
 
-import { is, sql } from 'drizzle-orm';
-import { PgTable } from 'drizzle-orm/pg-core';
 import { describe, expect, it } from 'vitest';
 
-import * as schema from '../../src/db/schema/index.js';
 import { createExampleAccount } from '../contract/exampleAccount.js';
 import { createExampleRequests } from '../contract/exampleRequests.js';
 import { sendRequest } from '../contract/sendRequest.js';
 import { pauseAiCalls } from '../support/aiRequests.js';
 import { createDraftCreation } from '../support/creationFactories.js';
+import { dumpDatabase } from '../support/dumpDatabase.js';
 import { setUpTestServer } from '../support/testServer.js';
 import type { TestUser } from '../support/testUser.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -20,12 +18,6 @@ const server = await setUpTestServer();
 async function deleteAccount(user: TestUser) {
     await user.api.delete('/account').send({ password: user.password }).expect(202);
     await server.waitForJobs();
-}
-
-async function dumpDatabase() {
-    const tables = Object.values(schema).filter((value) => is(value, PgTable));
-    const results = await Promise.all(tables.map((table) => server.db.execute(sql`select * from ${table}`)));
-    return JSON.stringify(results.map((result) => result.rows));
 }
 
 describe('DELETE /account', () => {
@@ -48,7 +40,7 @@ describe('DELETE /account', () => {
 
         await deleteAccount(user);
 
-        const databaseDump = await dumpDatabase();
+        const databaseDump = await dumpDatabase(server);
         expect(identifiers.filter((identifier) => databaseDump.includes(identifier))).toEqual([]);
     });
 

@@ -85,7 +85,7 @@ describe('a 16-page generation', () => {
         expect((await stream.waitForEvent('creation.updated')).data).toEqual({ creationId: creation.id });
     });
 
-    it('leaves no page pending when PostgreSQL drops every connection while images are stored', async () => {
+    it('finishes when PostgreSQL drops every connection while images are stored', async () => {
         await startWorkerProcess();
         const { user, findFinalImageStates } = await startGeneration(2000);
         const stream = await openEventStream(server.url, user.accessToken);
@@ -95,6 +95,8 @@ describe('a 16-page generation', () => {
             await terminateConnections(server.env.DATABASE_URL);
         }
 
-        expect(await waitUntil(findFinalImageStates, RECOVERY_TIMEOUT_MS)).not.toContain('pending');
+        expect(await waitUntil(findFinalImageStates, RECOVERY_TIMEOUT_MS)).toEqual(
+            Array(PAGE_COUNT).fill('done'),
+        );
     });
 });

@@ -8,7 +8,9 @@ import { describe, expect, it } from 'vitest';
 
 import { pages } from '../../src/db/schema/index.js';
 import { deleteExpiredData } from '../../src/jobs/deleteExpiredData.js';
-import { deleteAbandonedMedia } from '../../src/modules/media/mediaCleanup.js';
+import { deleteUnreferencedMedia } from '../../src/modules/media/mediaCleanup.js';
+import { setUpStory } from '../creations/setUpStory.js';
+import { createGeneratedCreation, editPage, regenerateFirstImage } from '../support/creationFactories.js';
 import {
     createActivity,
     createProfile,
@@ -17,8 +19,43 @@ import {
     uploadPhoto,
 } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
+import type { TestUser } from '../support/testUser.js';
 
 const server = await setUpTestServer();
+
+/** Returns the keys that have a file once the deletion jobs have run. */
+async function listStoredKeys(user: TestUser) {
+    await server.waitForJobs();
+    const fileNames = await readdir(path.join(server.env.MEDIA_DIRECTORY, user.id));
+    return [...new Set(fileNames.map((fileName) => path.parse(fileName).name))];
+}
+
+describe('deleting a creation', () => {
+    it('removes its replaced images and narration', async () => {
+        const user = await server.createUser({ tier: 'standard' });
+        const profile = await createProfile(user);
+        const creation = await createGeneratedCreation(user, { profileId: profile.id });
+        await regenerateFirstImage(user, await regenerateFirstImage(user, creation));
+        await server.waitForJobs();
+        await editPage(user, creation, 0, { text: 'I find the sink.' });
+        await server.waitForJobs();
+
+        await user.api.delete(`/creations/${creation.id}`);
+
+        expect(await listStoredKeys(user)).toEqual([profile.photoKey]);
+    });
+
+    it('removes an uploaded photo that was undone', async () => {
+        const { user, story } = await setUpStory(server);
+        const imageKey = await uploadPhoto(user);
+        await user.api.put(`/pages/${story.pages[0].id}/photo`).send({ imageKey }).expect(200);
+        await user.api.post(`/pages/${story.pages[0].id}/image/undo`).expect(200);
+
+        await user.api.delete(`/creations/${story.id}`);
+
+        expect(await listStoredKeys(user)).not.toContain(imageKey);
+    });
+});
 
 describe('deleting a profile', () => {
     it('removes the files of all its records', async () => {
@@ -29,9 +66,23 @@ describe('deleting a profile', () => {
         await createActivity(user, profile.id, { imageKey: await uploadPhoto(user) });
 
         await user.api.delete(`/profiles/${profile.id}`);
-        await server.waitForJobs();
 
-        expect(await readdir(path.join(server.env.MEDIA_DIRECTORY, user.id))).toEqual([]);
+        expect(await listStoredKeys(user)).toEqual([]);
+    });
+
+    it('removes the photos that its records no longer use', async () => {
+        const user = await server.createUser();
+        const profile = await createProfile(user);
+        const item = await createWorldItem(user, profile.id);
+        const activity = await createActivity(user, profile.id, { imageKey: await uploadPhoto(user) });
+        const photoKey = await uploadPhoto(user);
+        await user.api.put(`/profiles/${profile.id}`).send({ ...profile, photoKey });
+        await user.api.put(`/world-items/${item.id}`).send({ ...item, photoKeys: [photoKey] });
+        await user.api.delete(`/activities/${activity.id}`);
+
+        await user.api.delete(`/profiles/${profile.id}`);
+
+        expect(await listStoredKeys(user)).toEqual([]);
     });
 
     it('keeps a photo that another profile uses', async () => {
@@ -57,7 +108,7 @@ describe('deleting a profile', () => {
 
 describe('the daily cleanup', () => {
     function runCleanupAfterRetention() {
-        return deleteAbandonedMedia(server.db, addDays(new Date(), 1));
+        return deleteUnreferencedMedia(server.db, addDays(new Date(), 1));
     }
 
     it('keeps a recent upload that nothing refers to', async () => {
@@ -67,6 +118,16 @@ describe('the daily cleanup', () => {
         await deleteExpiredData(server.dependencies);
 
         await user.api.get(`/media/${key}`).expect(200);
+    });
+
+    it('removes a replaced photo', async () => {
+        const user = await server.createUser();
+        const profile = await createProfile(user);
+        await user.api.put(`/profiles/${profile.id}`).send({ ...profile, photoKey: await uploadPhoto(user) });
+
+        await deleteExpiredData(server.dependencies);
+
+        expect(await listStoredKeys(user)).not.toContain(profile.photoKey);
     });
 
     it('removes an upload that stays unreferenced', async () => {
@@ -105,5 +166,31 @@ describe('the daily cleanup', () => {
         await runCleanupAfterRetention();
 
         await user.api.get(`/media/${key}`).expect(200);
+    });
+});
+
+describe('a late edit that names a removed photo', () => {
+    it('keeps the current photo of a profile', async () => {
+        const user = await server.createUser();
+        const profile = await createProfile(user);
+        const photoKey = await uploadPhoto(user);
+        await user.api.put(`/profiles/${profile.id}`).send({ ...profile, photoKey });
+        await deleteExpiredData(server.dependencies);
+
+        const response = await user.api.put(`/profiles/${profile.id}`).send({ ...profile, name: 'Sammy' });
+
+        expect(response.body).toMatchObject({ name: 'Sammy', photoKey });
+    });
+
+    it('keeps the current photos of a world item', async () => {
+        const user = await server.createUser();
+        const item = await createWorldItem(user, (await createProfile(user)).id);
+        const photoKeys = [await uploadPhoto(user)];
+        await user.api.put(`/world-items/${item.id}`).send({ ...item, photoKeys });
+        await deleteExpiredData(server.dependencies);
+
+        const response = await user.api.put(`/world-items/${item.id}`).send({ ...item, label: 'Rex' });
+
+        expect(response.body).toMatchObject({ label: 'Rex', photoKeys });
     });
 });

@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { STOCK_VOICES } from '../../src/db/stockVoices.js';
@@ -127,6 +129,20 @@ describe('text changes', () => {
         await server.retryFailedJobs();
 
         expect(getAudioKeys(await waitForNarration())).toEqual(THREE_KEYS);
+    });
+
+    it('schedules the retry no earlier than Retry-After', async () => {
+        const { user, routine } = await setUpRoutine();
+        server.fakeAi.addFault({ capability: 'speech', fault: 'rate_limit', retryAfterSeconds: 3600 });
+        const earliestRetryTime = addHours(new Date(), 1);
+
+        await editPage(user, routine, 0, { text: 'I sit.' });
+        await server.waitForJobs();
+
+        const { rows } = await server.db.execute(
+            sql`select task_identifier from graphile_worker.jobs where run_at >= ${earliestRetryTime}`,
+        );
+        expect(rows).toEqual([{ task_identifier: 'narrateText' }]);
     });
 
     it('sends no text after AI consent is withdrawn', async () => {

@@ -106,5 +106,7 @@ async function retryFailedJobs(db: Database) {
         select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
         from graphile_worker.jobs where attempts > 0
     `);
+    // Rescheduling notifies no worker, so the jobs would wait for the next poll.
+    await db.execute(sql`select pg_notify('jobs:insert', '{"count":1}')`);
     await waitForJobs(db);
 }

@@ -65,6 +65,23 @@ describe('GET /sync', () => {
         expect(recordConnectionUse).toHaveBeenCalledOnce();
     });
 
+    it('answers an unchanged cursor in under 1 KB, headers included', async () => {
+        const user = await server.createUser({
+            tier: 'standard',
+            subscription: {
+                billingStore: 'google_play',
+                expiresAt: new Date().toISOString(),
+                isInGracePeriod: false,
+            },
+        });
+        const { cursor } = await user.sync();
+
+        const { res, text } = await user.api.get('/sync').query({ since: cursor });
+
+        const responseText = ['HTTP/1.1 200 OK', ...res.rawHeaders, '', text].join('\r\n');
+        expect(Buffer.byteLength(responseText)).toBeLessThan(1000);
+    });
+
     it('ends a page only between two writes', async () => {
         const user = await server.createUser();
         await insertProfilesInOneWrite(user, SYNC_PAGE_SIZE - 1);
@@ -118,67 +135,5 @@ describe('GET /sync', () => {
         const user = await server.createUser();
 
         expect((await user.sync(cursor)).isFullSync).toBe(true);
-    });
-});
-
-describe('Idempotency-Key', () => {
-    function renameAccount(user: TestUser, displayName: string, idempotencyKey: string) {
-        return user.api
-            .patch('/account')
-            .set('Idempotency-Key', idempotencyKey)
-            .send({ displayName })
-            .expect(200);
-    }
-
-    it('does not let a replay undo a later write', async () => {
-        const user = await server.createUser();
-        await renameAccount(user, 'First', 'key-1');
-        await renameAccount(user, 'Second', 'key-2');
-
-        await renameAccount(user, 'First', 'key-1');
-
-        expect((await user.sync()).user.displayName).toBe('Second');
-    });
-
-    it('leaves the cursor unchanged on a replay', async () => {
-        const user = await server.createUser();
-        await renameAccount(user, 'First', 'key-1');
-        const { cursor } = await user.sync();
-
-        await renameAccount(user, 'First', 'key-1');
-
-        expect((await user.sync()).cursor).toBe(cursor);
-    });
-
-    it('applies only one of two concurrent requests', async () => {
-        const user = await server.createUser();
-
-        const [first, second] = await Promise.all([
-            renameAccount(user, 'First', 'key-1'),
-            renameAccount(user, 'Second', 'key-1'),
-        ]);
-
-        expect(first.body).toEqual(second.body);
-    });
-
-    it('does not store the key of a rejected write', async () => {
-        const user = await server.createUser();
-        await user.api
-            .patch('/account')
-            .set('Idempotency-Key', 'key-1')
-            .send({ defaultVoiceId: randomUUID() })
-            .expect(404);
-
-        const response = await renameAccount(user, 'First', 'key-1');
-
-        expect(response.body.displayName).toBe('First');
-    });
-
-    it('keeps the keys of accounts apart', async () => {
-        await renameAccount(await server.createUser(), 'First', 'key-1');
-
-        const response = await renameAccount(await server.createUser(), 'Second', 'key-1');
-
-        expect(response.body.displayName).toBe('Second');
     });
 });

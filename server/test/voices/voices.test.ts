@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { DEFAULT_VOICE_ID, STOCK_VOICES } from '../../src/db/stockVoices.js';
 import { pauseAiCalls, recordAiRequests } from '../support/aiRequests.js';
@@ -124,6 +124,15 @@ describe('POST /voices', () => {
 
         const states = Object.fromEntries((await listClonedVoices()).map(({ id, state }) => [id, state]));
         expect(states).toEqual({ [previousVoiceId]: 'ready', [voiceId]: 'failed' });
+    });
+
+    it('retries after a failure of the media storage', async () => {
+        vi.spyOn(server.dependencies.mediaStorage, 'readFile').mockRejectedValueOnce(new Error('EIO'));
+        await createClonedVoice(server, user);
+
+        await server.retryFailedJobs();
+
+        expect(await listClonedVoices()).toMatchObject([{ state: 'ready' }]);
     });
 
     it('removes a clone that finishes after its account was deleted', async () => {

@@ -1,14 +1,9 @@
 import type { Outline } from '../../../src/integrations/ai/prompts/assistant.prompt.js';
-import { limits } from '../../../src/limits.js';
+import { PAGE_COUNT_RANGES } from '../../../src/modules/creations/creationRules.js';
 import type { ChatContext } from './context.js';
 import { capitalizeSentences } from './phrases.js';
 import type { Answers } from './questions.js';
 import type { PageTemplate } from './topics.js';
-
-export const PAGE_COUNT_LIMITS = {
-    story: { min: limits.storyPageMinCount, max: limits.storyPageMaxCount },
-    routine: { min: limits.routineStepMinCount, max: limits.routineStepMaxCount },
-};
 
 function fillVariables(template: string, variables: Record<string, string>): string {
     return capitalizeSentences(
@@ -112,6 +107,6 @@ export function buildOutline(context: ChatContext, answers: Answers): Outline {
     return {
         type: context.type,
         title: fillVariables(context.topic.title, context.variables),
-        pages: buildPages(templates, context).slice(0, PAGE_COUNT_LIMITS[context.type].max),
+        pages: buildPages(templates, context).slice(0, PAGE_COUNT_RANGES[context.type].max),
     };
 }

@@ -1,7 +1,8 @@
 import type { Outline } from '../../../src/integrations/ai/prompts/assistant.prompt.js';
+import { PAGE_COUNT_RANGES } from '../../../src/modules/creations/creationRules.js';
 import { containsAnyKeyword, containsKeyword } from '../keywords.js';
 import type { ChatContext } from './context.js';
-import { buildPages, PAGE_COUNT_LIMITS } from './outline.js';
+import { buildPages } from './outline.js';
 import { capitalizeSentences, convertToPhrase } from './phrases.js';
 import type { PageTemplate } from './topics.js';
 
@@ -32,7 +33,7 @@ interface Revision {
 
 function removePages(outline: Outline, indexes: number[]): Revision {
     const pages = outline.pages.filter((_, index) => !indexes.includes(index));
-    if (pages.length < PAGE_COUNT_LIMITS[outline.type].min) {
+    if (pages.length < PAGE_COUNT_RANGES[outline.type].min) {
         return { message: `That would make the ${outline.type} too short, so I kept it as it is.`, outline };
     }
     if (pages.length === outline.pages.length) {
@@ -44,7 +45,7 @@ function removePages(outline: Outline, indexes: number[]): Revision {
 /** Inserts before the last page, which is the conclusion. */
 function insertPages(outline: Outline, addedPages: Outline['pages']): Revision {
     const pages = [...outline.pages.slice(0, -1), ...addedPages, ...outline.pages.slice(-1)];
-    if (pages.length > PAGE_COUNT_LIMITS[outline.type].max) {
+    if (pages.length > PAGE_COUNT_RANGES[outline.type].max) {
         return { message: `That would make the ${outline.type} too long, so I kept it as it is.`, outline };
     }
     return { message: 'I added that just before the end.', outline: { ...outline, pages } };
@@ -66,7 +67,7 @@ export function reviseOutline(outline: Outline, request: string, context: ChatCo
         return removePages(outline, [Number.isNaN(pageNumber) ? matchIndex : pageNumber - 1]);
     }
     if (containsAnyKeyword(request, 'shorter, shorten, fewer, simpler, too long')) {
-        const removableCount = Math.min(2, indexes.length - PAGE_COUNT_LIMITS[outline.type].min);
+        const removableCount = Math.min(2, indexes.length - PAGE_COUNT_RANGES[outline.type].min);
         return removePages(outline, indexes.slice(-1 - removableCount, -1));
     }
     if (containsAnyKeyword(request, 'longer, more detail, more page, more step, too short')) {

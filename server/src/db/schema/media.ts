@@ -13,7 +13,7 @@ export const media = pgTable(
         durationSeconds: doublePrecision(),
         /** The lowest tier of the owner at which the file is served. */
         requiredTier: text().$type<Tier>().notNull().default('free'),
-        /** Set by the daily cleanup while no record refers to the file. */
+        /** The time of the upload. Cleared when a record first refers to the file. */
         unreferencedSince: timestamp({ withTimezone: true }),
     },
     (table) => [index().on(table.ownerId)],

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-const STOCK_VOICE_COUNT = 6;
+import { STOCK_VOICES } from '../../db/stockVoices.js';
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ });
 const nonEmptyStringSchema = z.string().trim().min(1);
@@ -34,7 +33,7 @@ export const aiEnvSchema = z.object({
     AI_STOCK_VOICES: z
         .string()
         .transform((names) => names.split(','))
-        .pipe(z.array(nonEmptyStringSchema).length(STOCK_VOICE_COUNT)),
+        .pipe(z.array(nonEmptyStringSchema).length(STOCK_VOICES.length)),
 
     AI_TRANSCRIPTION_MODEL: nonEmptyStringSchema,
     AI_TRANSCRIPTION_BASE_URL: baseUrlSchema.optional(),

@@ -2,7 +2,6 @@ export interface Mail {
     to: string;
     subject: string;
     text: string;
-    attachments?: { filename: string; content: Buffer }[];
 }
 
 export interface Mailer {

@@ -1,6 +1,6 @@
 import { runAccountWrite } from '../../db/accountWrite.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, isAccountDeletedError } from '../../errors.js';
 import { PurchaseVerificationError } from '../../integrations/billing/purchaseVerifier.js';
 import { serializeUser } from '../account/account.records.js';
 import type { User } from '../account/account.schemas.js';
@@ -72,7 +72,7 @@ export async function receiveAppStoreNotification(
         });
     } catch (error) {
         // A subscription can outlive its account, and the App Store retries until it gets a 200.
-        if (!(error instanceof ApiError && error.code === 'account_deleted')) {
+        if (!isAccountDeletedError(error)) {
             throw error;
         }
     }

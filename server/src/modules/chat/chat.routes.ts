@@ -6,7 +6,8 @@ import { createAuthMiddleware } from '../../http/authenticate.js';
 import { getUploadedBytes, parseUpload } from '../../http/upload.js';
 import { validate } from '../../http/validate.js';
 import { sendChatMessageInput } from './chat.schemas.js';
-import { retryReply, sendChatMessage, transcribeRecording } from './chat.service.js';
+import { retryReply, sendChatMessage } from './chat.service.js';
+import { transcribeRecording } from './transcription.service.js';
 
 export function createChatRouter(dependencies: Dependencies): Router {
     const router = Router();

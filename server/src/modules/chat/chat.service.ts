@@ -3,9 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import { normalizeLine } from '../../commonSchemas.js';
 import type { Config } from '../../config.js';
 import { type AccountWrite, type Actor, runAccountWrite } from '../../db/accountWrite.js';
-import { runTransaction } from '../../db/database.js';
 import { enqueueJob } from '../../db/jobQueue.js';
-import { chatMessages, type CreationRow, type UserRow } from '../../db/schema/index.js';
+import { chatMessages, type CreationRow } from '../../db/schema/index.js';
 import { rejectDeletedRecord } from '../../db/tombstones.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../errors.js';
@@ -13,7 +12,6 @@ import { limits } from '../../limits.js';
 import { consumeDailyLimit } from '../account/dailyLimit.js';
 import { requireAiConsent } from '../account/entitlements.js';
 import { findCreation, getOwnedCreation, insertCreation, updateCreation } from '../creations/creationRows.js';
-import { processMedia } from '../media/processMedia.js';
 import { getWritableProfile } from '../profiles/profiles.records.js';
 import type { SendChatMessageRequest } from './chat.schemas.js';
 
@@ -58,21 +56,6 @@ export async function retryReply(
             await requestReply(write, config, creation);
         }
     });
-}
-
-/** The recording is passed to the AI service and is not stored. */
-export async function transcribeRecording(
-    { db, config, ai }: Dependencies,
-    user: UserRow,
-    bytes: Buffer,
-): Promise<string> {
-    requireAiConsent(user);
-    const recording = await processMedia(bytes);
-    if (recording.kind !== 'audio') {
-        throw new ApiError('unsupported_media', `The file has kind ${recording.kind}, expected audio.`);
-    }
-    await runTransaction(db, (tx) => consumeDailyLimit({ tx, user }, config, 'transcription'));
-    return ai.transcribeAudio(recording);
 }
 
 export async function enqueueReply({ tx, ownerId }: AccountWrite, creationId: string): Promise<void> {

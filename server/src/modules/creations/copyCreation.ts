@@ -6,12 +6,13 @@ import { enqueueNarration } from '../narration/narration.service.js';
 import { insertCreation, listMessages, listPages } from './creationRows.js';
 
 function copyPage(page: PageRow, copy: CreationRow): PageRow {
+    // Later requests carry the page ids of `conflictSourceId`, also when `page` is itself in a copy.
+    const sourcePageId = page.creationId === copy.conflictSourceId ? page.id : page.sourcePageId;
     return {
         ...page,
         id: randomUUID(),
         creationId: copy.id,
-        // Later edits carry the page ids of `conflictSourceId`, also when `page` is itself in a copy.
-        sourcePageId: page.creationId === copy.conflictSourceId ? page.id : page.sourcePageId,
+        sourcePageId: copy.conflictSourceId === null ? null : sourcePageId,
         // An outstanding image job belongs to the source.
         imageRequestId: null,
         ...(page.imageKey !== null && { imageState: 'done', imageError: null }),

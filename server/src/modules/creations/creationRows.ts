@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { AccountWrite } from '../../db/accountWrite.js';
 import type { QueryExecutor } from '../../db/database.js';
@@ -46,6 +46,30 @@ export async function findPage(
         .from(pages)
         .where(and(eq(pages.id, pageId), eq(pages.ownerId, ownerId)));
     return page;
+}
+
+/**
+ * Returns the page that a request for `pageId` applies to. A queued request can name a page that exists only
+ * in a conflict copy, under another id.
+ */
+export async function getRequestedPage(
+    executor: QueryExecutor,
+    ownerId: string,
+    pageId: string,
+): Promise<PageRow> {
+    const page = await findPage(executor, ownerId, pageId);
+    if (page) {
+        return page;
+    }
+
+    const [latestCopy] = await executor
+        .select({ page: pages })
+        .from(pages)
+        .innerJoin(creations, eq(creations.id, pages.creationId))
+        .where(and(eq(pages.sourcePageId, pageId), eq(pages.ownerId, ownerId)))
+        .orderBy(desc(creations.createdAt))
+        .limit(1);
+    return requireRecord(latestCopy, 'page').page;
 }
 
 export async function listPages(executor: QueryExecutor, creationId: string): Promise<PageRow[]> {

@@ -5,7 +5,7 @@ import { describeScene, type ScenePage } from '../images/scene.js';
 import type { Creation, CreationType } from './creations.schemas.js';
 import { findWritingHints } from './writingHints.js';
 
-const PAGE_COUNT_RANGES = {
+export const PAGE_COUNT_RANGES = {
     story: { min: limits.storyPageMinCount, max: limits.storyPageMaxCount },
     routine: { min: limits.routineStepMinCount, max: limits.routineStepMaxCount },
 };

@@ -4,8 +4,9 @@ import { idInput } from '../../commonSchemas.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createAuthMiddleware } from '../../http/authenticate.js';
 import { validate } from '../../http/validate.js';
+import { approveCreation } from './approval.service.js';
 import { approveCreationInput, duplicateCreationInput, saveCreationInput } from './creations.schemas.js';
-import { approveCreation, deleteCreation, duplicateCreation, saveCreation } from './creations.service.js';
+import { deleteCreation, duplicateCreation, saveCreation } from './creations.service.js';
 
 export function createCreationRouter(dependencies: Dependencies): Router {
     const router = Router();

@@ -4,13 +4,14 @@ import type { Config } from '../../config.js';
 import { type AccountWrite, type Actor, runAccountWrite } from '../../db/accountWrite.js';
 import { type CreationRow, type PageRow, users } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError, requireRecord } from '../../errors.js';
+import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
 import { consumeDailyLimit } from '../account/dailyLimit.js';
 import { requireAiConsent } from '../account/entitlements.js';
 import {
-    findPage,
+    findCreation,
     getOwnedCreation,
+    getRequestedPage,
     listPages,
     loadPageContext,
     updateCreation,
@@ -48,14 +49,26 @@ export async function regeneratePageImage(
     pageId: string,
 ): Promise<void> {
     await runAccountWrite(db, actor, async (write) => {
-        const page = requireRecord(await findPage(write.tx, write.ownerId, pageId), 'page');
+        const page = await getRequestedPage(write.tx, write.ownerId, pageId);
         const creation = await getOwnedCreation(write.tx, write.ownerId, page.creationId);
         rejectDraftingStatus(creation.status);
         // An outstanding job already draws the page's latest scene.
         if (page.imageRequestId === null) {
-            await requestImages(write, config, creation, [page]);
+            // The app could not warn about the quota of a conflict copy that it had not received yet.
+            const countsAgainstQuota =
+                creation.countsAgainstQuota ||
+                (page.id !== pageId && (await isSourceCounted(write, creation)));
+            await requestImages(write, config, { ...creation, countsAgainstQuota }, [page]);
         }
     });
+}
+
+async function isSourceCounted(
+    { tx, ownerId }: AccountWrite,
+    { conflictSourceId }: CreationRow,
+): Promise<boolean> {
+    const source = conflictSourceId ? await findCreation(tx, ownerId, conflictSourceId) : undefined;
+    return source?.countsAgainstQuota ?? false;
 }
 
 async function requestImages(

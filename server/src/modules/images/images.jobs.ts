@@ -6,6 +6,7 @@ import type { JobPayloads } from '../../db/jobQueue.js';
 import type { PageRow, UserRow } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { isAiRefusal } from '../../integrations/ai/ai.errors.js';
+import { shouldRetryJob } from '../../shouldRetryJob.js';
 import { getActiveUser } from '../account/account.records.js';
 import { requireAiConsent } from '../account/entitlements.js';
 import {
@@ -16,6 +17,7 @@ import {
     updateCreation,
 } from '../creations/creationRows.js';
 import { readMedia, storeMedia } from '../media/media.service.js';
+import { attachMedia } from '../media/mediaAttachment.js';
 import { releaseMedia } from '../media/mediaCleanup.js';
 import { processMedia } from '../media/processMedia.js';
 import { enqueueImages, getImageChanges, updatePageMedia } from './imageRequests.js';
@@ -32,13 +34,18 @@ interface ImageFailure {
 
 type ImageResult = ImageFailure | { imageKey: string; isPersonalCare: boolean };
 
-export async function generatePageImage(dependencies: Dependencies, payload: ImageJobPayload): Promise<void> {
+export async function generatePageImage(
+    dependencies: Dependencies,
+    payload: ImageJobPayload,
+    attemptNumber: number,
+): Promise<void> {
     const { db } = dependencies;
     const request = await findImageRequest(db, payload);
     if (!request) {
         return;
     }
-    const result = await drawScene(dependencies, await getActiveUser(db, payload.ownerId), request.scene);
+    const user = await getActiveUser(db, payload.ownerId);
+    const result = await generateSceneImage(dependencies, user, request.scene, attemptNumber);
 
     await runAccountWrite(db, { userId: payload.ownerId }, async (write) => {
         const currentRequest = await findImageRequest(write.tx, payload);
@@ -50,6 +57,7 @@ export async function generatePageImage(dependencies: Dependencies, payload: Ima
         } else if (result.imageKey === null) {
             await recordImageFailure(write, currentRequest.page, result);
         } else {
+            await attachMedia(write, result.imageKey, 'image');
             await updatePageMedia(write, currentRequest.page, {
                 ...getImageChanges(currentRequest.page, result.imageKey, 'generated'),
                 isPersonalCare: result.isPersonalCare,
@@ -72,8 +80,13 @@ async function findImageRequest(
     return { page, scene: describeScene(page, profile, worldItems) };
 }
 
-/** Never throws: the AI client has already retried, and every failure must end in a page with Retry. */
-async function drawScene(dependencies: Dependencies, user: UserRow, scene: Scene): Promise<ImageResult> {
+/** Throws only to make the job queue retry. Any other failure is returned, so the page offers Retry. */
+async function generateSceneImage(
+    dependencies: Dependencies,
+    user: UserRow,
+    scene: Scene,
+    attemptNumber: number,
+): Promise<ImageResult> {
     const { ai, config, logger } = dependencies;
     let hasPassedScreening = false;
     try {
@@ -89,6 +102,9 @@ async function drawScene(dependencies: Dependencies, user: UserRow, scene: Scene
         const image = await processMedia(await ai.generateImage(prompt, photos));
         return { imageKey: await storeMedia(dependencies, user.id, image), isPersonalCare };
     } catch (error) {
+        if (shouldRetryJob(error, attemptNumber)) {
+            throw error;
+        }
         logger.warn({ err: error }, 'A page image could not be generated');
         return {
             imageKey: null,

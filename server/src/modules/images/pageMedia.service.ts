@@ -1,16 +1,15 @@
 import { type AccountWrite, type Actor, runAccountWrite } from '../../db/accountWrite.js';
 import type { PageRow } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
-import { requireRecord } from '../../errors.js';
-import { findPage, getOwnedCreation } from '../creations/creationRows.js';
+import { getOwnedCreation, getRequestedPage } from '../creations/creationRows.js';
 import { rejectDraftingStatus } from '../creations/creationRules.js';
 import { loadCreation } from '../creations/creations.records.js';
 import type { Creation } from '../creations/creations.schemas.js';
-import { getOwnedMedia } from '../media/media.service.js';
+import { attachMedia } from '../media/mediaAttachment.js';
 import { getImageChanges, updatePageMedia } from './imageRequests.js';
 
 async function getEditablePage({ tx, ownerId }: AccountWrite, pageId: string): Promise<PageRow> {
-    const page = requireRecord(await findPage(tx, ownerId, pageId), 'page');
+    const page = await getRequestedPage(tx, ownerId, pageId);
     const creation = await getOwnedCreation(tx, ownerId, page.creationId);
     rejectDraftingStatus(creation.status);
     return page;
@@ -24,7 +23,7 @@ export async function setPagePhoto(
 ): Promise<Creation> {
     return runAccountWrite(db, actor, async (write) => {
         const page = await getEditablePage(write, pageId);
-        await getOwnedMedia(write.tx, write.ownerId, imageKey, 'image');
+        await attachMedia(write, imageKey, 'image');
         if (page.imageKey !== imageKey || page.imageState !== 'done') {
             await updatePageMedia(write, page, getImageChanges(page, imageKey, 'photo'));
         }
@@ -41,7 +40,7 @@ export async function setPageVideo(
     return runAccountWrite(db, actor, async (write) => {
         const page = await getEditablePage(write, pageId);
         if (videoKey !== null) {
-            await getOwnedMedia(write.tx, write.ownerId, videoKey, 'video');
+            await attachMedia(write, videoKey, 'video');
         }
         if (page.videoKey !== videoKey) {
             await updatePageMedia(write, page, { videoKey });

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { AccountWrite } from '../../db/accountWrite.js';
 import { type QueryExecutor, runTransaction } from '../../db/database.js';
-import { deletedMedia, media, type MediaRow, type UserRow, users } from '../../db/schema/index.js';
+import { media, type MediaRow, type UserRow, users } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createAccountDeletedError, requireRecord } from '../../errors.js';
 import type { MediaVariant } from '../../integrations/storage/mediaStorage.js';
@@ -39,7 +38,15 @@ export async function storeMedia(
 
         const [row] = await tx
             .insert(media)
-            .values({ key, ownerId, kind, contentType, durationSeconds, requiredTier })
+            .values({
+                key,
+                ownerId,
+                kind,
+                contentType,
+                durationSeconds,
+                requiredTier,
+                unreferencedSince: new Date(),
+            })
             .onConflictDoNothing()
             .returning();
         if (!row) {
@@ -73,16 +80,6 @@ export async function getOwnedMedia(
         );
     }
     return ownedMedia;
-}
-
-/** Returns `key`, or null for an image that the account deleted while the writing phone was offline. */
-export async function resolveImageKey({ tx, ownerId }: AccountWrite, key: string): Promise<string | null> {
-    const [deletedFile] = await tx
-        .select({ key: deletedMedia.key })
-        .from(deletedMedia)
-        .leftJoin(media, eq(media.key, deletedMedia.key))
-        .where(and(eq(deletedMedia.ownerId, ownerId), eq(deletedMedia.key, key), isNull(media.key)));
-    return deletedFile ? null : (await getOwnedMedia(tx, ownerId, key, 'image')).key;
 }
 
 /** Reads a file for the server's own use, so the tier rule does not apply. */

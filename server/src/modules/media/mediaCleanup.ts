@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 
 import { type AccountWrite, runAccountWrite } from '../../db/accountWrite.js';
 import type { Database } from '../../db/database.js';
@@ -7,39 +7,25 @@ import { deletedMedia, media, users } from '../../db/schema/index.js';
 
 /** Every use of a media key. A column that is missing here has its files deleted while they are in use. */
 const mediaReferences = sql`(
-    select owner_id, id as profile_id, null::uuid as creation_id, photo_key as key from profiles
+    select owner_id, photo_key as key from profiles
     union all
-    select owner_id, profile_id, null, unnest(photo_keys) from world_items
+    select owner_id, unnest(photo_keys) from world_items
     union all
-    select creations.owner_id, profile_id, creation_id, unnest(array[image_key, previous_image_key, audio_key, video_key])
-    from pages join creations on creations.id = creation_id
+    select owner_id, unnest(array[image_key, previous_image_key, audio_key, video_key]) from pages
     union all
-    select owner_id, profile_id, id, unnest(array[page ->> 'imageKey', page ->> 'audioKey', page ->> 'videoKey'])::uuid
+    select owner_id, unnest(array[page ->> 'imageKey', page ->> 'audioKey', page ->> 'videoKey'])::uuid
     from creations, jsonb_array_elements(approved_content -> 'pages') as page
     union all
-    select owner_id, profile_id, null, unnest(array[image_key, (replaced_activity ->> 'imageKey')::uuid])
+    select owner_id, unnest(array[image_key, (replaced_activity ->> 'imageKey')::uuid])
     from activities join plan_days on plan_days.id = plan_day_id
     union all
-    select owner_id, profile_id, null, (choice_option ->> 'imageKey')::uuid
+    select owner_id, (choice_option ->> 'imageKey')::uuid
     from activities join plan_days on plan_days.id = plan_day_id, jsonb_array_elements(choice_options) as choice_option
     union all
-    select owner_id, null, null, sample_key from voices
+    select owner_id, sample_key from voices
     union all
-    select owner_id, null, null, image_key from reports
+    select owner_id, image_key from reports
 ) as reference`;
-
-/** Lists the keys that a profile or a creation uses, children included. Call it before deleting the record. */
-export async function listMediaKeys(
-    { tx, ownerId }: AccountWrite,
-    scope: { profileId: string } | { creationId: string },
-): Promise<string[]> {
-    const isInScope =
-        'profileId' in scope ? sql`profile_id = ${scope.profileId}` : sql`creation_id = ${scope.creationId}`;
-    const { rows } = await tx.execute<{ key: string }>(
-        sql`select distinct key from ${mediaReferences} where owner_id = ${ownerId} and ${isInScope} and key is not null`,
-    );
-    return rows.map((row) => row.key);
-}
 
 /** Deletes those of `keys` that no record refers to. A job removes the files after the commit. */
 export async function releaseMedia({ tx, ownerId }: AccountWrite, keys: (string | null)[]): Promise<void> {
@@ -65,24 +51,30 @@ export async function releaseMedia({ tx, ownerId }: AccountWrite, keys: (string 
     }
 }
 
-/** Deletes replaced files and unused uploads that have had no reference since before `cutoff`. */
-export async function deleteAbandonedMedia(db: Database, cutoff: Date): Promise<void> {
-    const isReferenced = sql`exists (select from ${mediaReferences} where reference.key = ${media.key})`;
-    await db
-        .update(media)
-        .set({ unreferencedSince: null })
-        .where(and(isNotNull(media.unreferencedSince), isReferenced));
-    await db
-        .update(media)
-        .set({ unreferencedSince: new Date() })
-        .where(and(isNull(media.unreferencedSince), not(isReferenced)));
+/** Deletes the account's files that a record once used and none uses now, replaced ones included. */
+export async function releaseDetachedMedia(write: AccountWrite): Promise<void> {
+    const rows = await write.tx
+        .select({ key: media.key })
+        .from(media)
+        .where(and(eq(media.ownerId, write.ownerId), isNull(media.unreferencedSince)));
+    const keys = rows.map((row) => row.key);
+    await releaseMedia(write, keys);
+}
 
+/** Deletes every account's detached files, and the uploads from before `uploadCutoff` that were never used. */
+export async function deleteUnreferencedMedia(db: Database, uploadCutoff: Date): Promise<void> {
     const accounts = await db
         .select({ userId: media.ownerId, keys: sql<string[]>`array_agg(${media.key})` })
         .from(media)
-        .innerJoin(users, eq(users.id, media.ownerId))
-        .where(and(lt(media.unreferencedSince, cutoff), isNull(users.deletedAt)))
+        .innerJoin(users, and(eq(users.id, media.ownerId), isNull(users.deletedAt)))
+        .where(
+            and(
+                or(isNull(media.unreferencedSince), lt(media.unreferencedSince, uploadCutoff)),
+                sql`not exists (select from ${mediaReferences} where reference.key = ${media.key})`,
+            ),
+        )
         .groupBy(media.ownerId);
+
     for (const { userId, keys } of accounts) {
         await runAccountWrite(db, { userId }, (write) => releaseMedia(write, keys));
     }

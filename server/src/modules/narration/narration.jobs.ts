@@ -8,6 +8,7 @@ import { isAiRefusal } from '../../integrations/ai/ai.errors.js';
 import { getActiveUser } from '../account/account.records.js';
 import { getOwnedCreation, updateCreation } from '../creations/creationRows.js';
 import { storeMedia } from '../media/media.service.js';
+import { attachMedia } from '../media/mediaAttachment.js';
 import { releaseMedia } from '../media/mediaCleanup.js';
 import { processMedia } from '../media/processMedia.js';
 import { getSpeechVoice, getUsableVoice } from '../voices/voices.records.js';
@@ -50,11 +51,12 @@ export async function narrateText(
         );
         const [currentTarget] = currentTargets;
         if (currentTarget) {
+            await attachMedia(write, audioKey, 'audio');
             await write.tx
                 .insert(narrations)
                 .values({ ownerId, fingerprint, audioKey })
                 .onConflictDoNothing();
-            await attachAudio(write, creationId, currentTargets, currentTarget.cachedAudioKey ?? audioKey);
+            await setAudioKey(write, creationId, currentTargets, currentTarget.cachedAudioKey ?? audioKey);
         } else {
             await releaseMedia(write, [audioKey]);
         }
@@ -80,7 +82,7 @@ async function synthesizeAudio(
     }
 }
 
-async function attachAudio(
+async function setAudioKey(
     write: AccountWrite,
     creationId: string,
     targets: NarrationTarget[],

@@ -6,7 +6,7 @@ import { activities, creations, deletedActivities, planDays } from '../../db/sch
 import { hasTombstone } from '../../db/tombstones.js';
 import { ApiError, requireRecord } from '../../errors.js';
 import { limits } from '../../limits.js';
-import { resolveImageKey } from '../media/media.service.js';
+import { attachImageUnlessDeleted } from '../media/mediaAttachment.js';
 import { markPlanDayChanged } from './planDayWrites.js';
 import type { ActivityContent } from './plans.schemas.js';
 
@@ -114,7 +114,7 @@ async function resolveReferences(
     }
     for (const record of [content, content.replacedActivity, ...(content.choiceOptions ?? [])]) {
         if (record?.imageKey) {
-            record.imageKey = await resolveImageKey(write, record.imageKey);
+            record.imageKey = await attachImageUnlessDeleted(write, record.imageKey);
         }
     }
     return content;

@@ -1,14 +1,14 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import { type AccountWrite, type Actor, runAccountWrite } from '../../db/accountWrite.js';
+import { type AccountWrite, type Actor, eraseStoredResults, runAccountWrite } from '../../db/accountWrite.js';
 import { creations, planDays, profiles, shares, worldItems } from '../../db/schema/index.js';
 import { addTombstones, hasTombstone, rejectDeletedRecord } from '../../db/tombstones.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../errors.js';
 import { limits } from '../../limits.js';
 import { resolveVoiceSelection } from '../account/voiceSelection.js';
-import { getOwnedMedia } from '../media/media.service.js';
-import { listMediaKeys, releaseMedia } from '../media/mediaCleanup.js';
+import { attachImageUnlessDeleted } from '../media/mediaAttachment.js';
+import { releaseDetachedMedia } from '../media/mediaCleanup.js';
 import { enqueueAccountNarration } from '../narration/narration.service.js';
 import { getOwnedProfile, serializeProfile } from './profiles.records.js';
 import type { Profile, SaveProfileRequest } from './profiles.schemas.js';
@@ -24,9 +24,10 @@ export async function saveProfile(
     return runAccountWrite(db, actor, async (write) => {
         const { tx, ownerId, syncSequence } = write;
         await rejectDeletedRecord(write, 'profile', profileId);
-        await getOwnedMedia(tx, ownerId, request.photoKey, 'image');
+        const attachedKey = await attachImageUnlessDeleted(write, request.photoKey);
 
         const [storedProfile] = await tx.select().from(profiles).where(eq(profiles.id, profileId));
+        const photoKey = requireRecord(attachedKey ?? storedProfile?.photoKey, 'media key');
         if (
             !storedProfile &&
             (await tx.$count(profiles, eq(profiles.ownerId, ownerId))) >= limits.profileMaxCount
@@ -42,7 +43,7 @@ export async function saveProfile(
             request.defaultVoiceId,
             storedProfile?.defaultVoiceId ?? null,
         );
-        const values = { ...request, defaultVoiceId, syncSequence, updatedAt: new Date() };
+        const values = { ...request, photoKey, defaultVoiceId, syncSequence, updatedAt: new Date() };
         const [row] = await tx
             .insert(profiles)
             .values({ id: profileId, ownerId, ...values })
@@ -64,11 +65,11 @@ export async function deleteProfile({ db }: Dependencies, actor: Actor, profileI
         }
         await getOwnedProfile(write.tx, write.ownerId, profileId);
 
-        const mediaKeys = await listMediaKeys(write, { profileId });
         await addChildTombstones(write, profileId);
         await addTombstones(write, 'profile', [profileId]);
         await write.tx.delete(profiles).where(eq(profiles.id, profileId));
-        await releaseMedia(write, mediaKeys);
+        await releaseDetachedMedia(write);
+        await eraseStoredResults(write, profileId);
     });
 }
 

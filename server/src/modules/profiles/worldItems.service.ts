@@ -1,13 +1,13 @@
 import { and, eq, ne } from 'drizzle-orm';
 
-import { type Actor, runAccountWrite } from '../../db/accountWrite.js';
+import { type AccountWrite, type Actor, eraseStoredResults, runAccountWrite } from '../../db/accountWrite.js';
 import { worldItems } from '../../db/schema/index.js';
 import { addTombstones, hasTombstone, rejectDeletedRecord } from '../../db/tombstones.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../errors.js';
 import { limits } from '../../limits.js';
-import { getOwnedMedia } from '../media/media.service.js';
-import { releaseMedia } from '../media/mediaCleanup.js';
+import { attachImageUnlessDeleted } from '../media/mediaAttachment.js';
+import { releaseDetachedMedia } from '../media/mediaCleanup.js';
 import { getWritableProfile, serializeWorldItem } from './profiles.records.js';
 import type { SaveWorldItemRequest, WorldItem } from './profiles.schemas.js';
 
@@ -21,9 +21,7 @@ export async function saveWorldItem(
         const { tx, ownerId, syncSequence } = write;
         await rejectDeletedRecord(write, 'worldItem', itemId);
         await getWritableProfile(write, request.profileId);
-        for (const photoKey of request.photoKeys) {
-            await getOwnedMedia(tx, ownerId, photoKey, 'image');
-        }
+        const photoKeys = await attachPhotos(write, itemId, request.photoKeys);
 
         const otherItemCount = await tx.$count(
             worldItems,
@@ -36,7 +34,7 @@ export async function saveWorldItem(
             );
         }
 
-        const values = { ...request, syncSequence };
+        const values = { ...request, photoKeys, syncSequence };
         const [row] = await tx
             .insert(worldItems)
             .values({ id: itemId, ownerId, ...values })
@@ -59,7 +57,28 @@ export async function deleteWorldItem({ db }: Dependencies, actor: Actor, itemId
             .delete(worldItems)
             .where(and(eq(worldItems.id, itemId), eq(worldItems.ownerId, write.ownerId)))
             .returning();
-        await releaseMedia(write, requireRecord(row, 'world item').photoKeys);
+        requireRecord(row, 'world item');
         await addTombstones(write, 'worldItem', [itemId]);
+        await releaseDetachedMedia(write);
+        await eraseStoredResults(write, itemId);
     });
+}
+
+/** Omits the photos that another device has replaced. When none remains, the item keeps its stored ones. */
+async function attachPhotos(write: AccountWrite, itemId: string, requestedKeys: string[]): Promise<string[]> {
+    const photoKeys: string[] = [];
+    for (const key of requestedKeys) {
+        if (await attachImageUnlessDeleted(write, key)) {
+            photoKeys.push(key);
+        }
+    }
+    if (photoKeys.length > 0) {
+        return photoKeys;
+    }
+
+    const [storedItem] = await write.tx
+        .select()
+        .from(worldItems)
+        .where(and(eq(worldItems.id, itemId), eq(worldItems.ownerId, write.ownerId)));
+    return requireRecord(storedItem?.photoKeys, 'media key');
 }

@@ -4,7 +4,8 @@ import { type AccountWrite, runAccountWrite } from '../../db/accountWrite.js';
 import type { JobPayloads } from '../../db/jobQueue.js';
 import { type UserRow, type VoiceRow, voices } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { isAccountDeletedError } from '../../errors.js';
+import { shouldRetryJob } from '../../shouldRetryJob.js';
 import { getActiveUser } from '../account/account.records.js';
 import { requireAiConsent } from '../account/entitlements.js';
 import { getOwnedMedia, readMedia } from '../media/media.service.js';
@@ -16,13 +17,19 @@ import { enqueueProviderVoiceDeletion, removeVoice } from './voiceWrites.js';
 type ClonePayload = JobPayloads['cloneVoice'];
 type CloneOutcome = VoiceRow['state'] | 'deleted';
 
-export async function cloneVoice(dependencies: Dependencies, payload: ClonePayload): Promise<void> {
-    const outcome = await processVoice(dependencies, payload).catch((error: unknown): CloneOutcome => {
-        if (error instanceof ApiError && error.code === 'account_deleted') {
-            return 'deleted';
-        }
-        throw error;
-    });
+export async function cloneVoice(
+    dependencies: Dependencies,
+    payload: ClonePayload,
+    attemptNumber: number,
+): Promise<void> {
+    const outcome = await processVoice(dependencies, payload, attemptNumber).catch(
+        (error: unknown): CloneOutcome => {
+            if (isAccountDeletedError(error)) {
+                return 'deleted';
+            }
+            throw error;
+        },
+    );
     // The service may hold a clone after a timeout, or one that finished after its deletion was requested.
     if (outcome !== 'ready') {
         await enqueueProviderVoiceDeletion(dependencies.db, payload.providerVoiceName);
@@ -36,34 +43,40 @@ export async function deleteProviderVoice(
     await ai.deleteVoice(providerVoiceName);
 }
 
-async function processVoice(dependencies: Dependencies, payload: ClonePayload): Promise<CloneOutcome> {
-    const { db } = dependencies;
+async function processVoice(
+    dependencies: Dependencies,
+    payload: ClonePayload,
+    attemptNumber: number,
+): Promise<CloneOutcome> {
+    const { db, logger } = dependencies;
     const user = await getActiveUser(db, payload.ownerId);
     const [voice] = await db.select().from(voices).where(eq(voices.id, payload.voiceId));
     if (voice?.state !== 'processing' || voice.sampleKey === null) {
         return voice?.state ?? 'deleted';
     }
-    const state = await uploadSample(dependencies, user, voice.sampleKey, payload);
+    let state: 'ready' | 'failed' = 'ready';
+    try {
+        await uploadSample(dependencies, user, voice.sampleKey, payload);
+    } catch (error) {
+        if (shouldRetryJob(error, attemptNumber)) {
+            throw error;
+        }
+        logger.warn({ err: error }, 'A voice could not be cloned');
+        state = 'failed';
+    }
     return runAccountWrite(db, { userId: user.id }, (write) => storeVoiceState(write, voice.id, state));
 }
 
-/** Never throws: the AI client has already retried, and a failed voice can be recorded again. */
 async function uploadSample(
     dependencies: Dependencies,
     user: UserRow,
     sampleKey: string,
     { voiceId, providerVoiceName }: ClonePayload,
-): Promise<'ready' | 'failed'> {
-    try {
-        requireAiConsent(user);
-        const { contentType } = await getOwnedMedia(dependencies.db, user.id, sampleKey);
-        const sample = await trimSample(await readMedia(dependencies, user.id, sampleKey), contentType);
-        await dependencies.ai.cloneVoice({ providerVoiceName, sample, consentId: voiceId });
-        return 'ready';
-    } catch (error) {
-        dependencies.logger.warn({ err: error }, 'A voice could not be cloned');
-        return 'failed';
-    }
+): Promise<void> {
+    requireAiConsent(user);
+    const { contentType } = await getOwnedMedia(dependencies.db, user.id, sampleKey);
+    const sample = await trimSample(await readMedia(dependencies, user.id, sampleKey), contentType);
+    await dependencies.ai.cloneVoice({ providerVoiceName, sample, consentId: voiceId });
 }
 
 async function storeVoiceState(

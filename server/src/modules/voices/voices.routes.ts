@@ -5,7 +5,8 @@ import type { Dependencies } from '../../dependencies.js';
 import { createAuthMiddleware } from '../../http/authenticate.js';
 import { validate } from '../../http/validate.js';
 import { createVoiceInput } from './voices.schemas.js';
-import { applyVoice, createVoice, createVoiceSampleLoader, deleteVoice } from './voices.service.js';
+import { applyVoice, createVoice, deleteVoice } from './voices.service.js';
+import { createVoiceSampleLoader } from './voiceSamples.service.js';
 
 export function createVoiceRouter(dependencies: Dependencies): Router {
     const router = Router();

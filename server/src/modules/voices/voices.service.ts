@@ -2,19 +2,16 @@ import { randomBytes } from 'node:crypto';
 
 import { type Actor, runAccountWrite } from '../../db/accountWrite.js';
 import { enqueueJob } from '../../db/jobQueue.js';
-import { type UserRow, voices } from '../../db/schema/index.js';
+import { voices } from '../../db/schema/index.js';
 import { hasTombstone, rejectDeletedRecord } from '../../db/tombstones.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, requireRecord } from '../../errors.js';
-import type { AudioFile } from '../../integrations/ai/ai.types.js';
 import { limits } from '../../limits.js';
 import { requireAiConsent, requireTier } from '../account/entitlements.js';
-import { getOwnedMedia } from '../media/media.service.js';
-import { getSpeechVoice, getUsableVoice, listClonedVoices } from './voices.records.js';
+import { attachMedia } from '../media/mediaAttachment.js';
+import { getUsableVoice, listClonedVoices } from './voices.records.js';
 import type { CreateVoiceRequest } from './voices.schemas.js';
 import { removeClonedAudio, removeVoice, selectVoiceEverywhere } from './voiceWrites.js';
-
-const SAMPLE_SENTENCE = 'Hello. This is how I sound when I read your stories.';
 
 // The recorder's timer and the duration of its file differ slightly.
 const DURATION_TOLERANCE_SECONDS = 0.9;
@@ -33,7 +30,7 @@ export async function createVoice(
         requireTier(user, 'voice');
         requireAiConsent(user);
         await rejectDeletedRecord(write, 'voice', id);
-        const sample = await getOwnedMedia(tx, ownerId, sampleKey, 'audio');
+        const sample = await attachMedia(write, sampleKey, 'audio');
         requireSampleDuration(sample.durationSeconds ?? 0);
 
         const providerVoiceName = createProviderVoiceName();
@@ -85,25 +82,6 @@ export async function applyVoice({ db }: Dependencies, actor: Actor, voiceId: st
         await getUsableVoice(write.tx, write.user, voiceId);
         await selectVoiceEverywhere(write, voiceId);
     });
-}
-
-/** Stock samples contain no personal data, so they need no consent and are cached for all accounts. */
-export function createVoiceSampleLoader({
-    db,
-    ai,
-}: Dependencies): (user: UserRow, voiceId: string) => Promise<AudioFile> {
-    const stockSamples = new Map<string, AudioFile>();
-
-    return async (user, voiceId) => {
-        const voice = getSpeechVoice(await getUsableVoice(db, user, voiceId));
-        if (voice.kind === 'cloned') {
-            requireAiConsent(user);
-            return ai.synthesizeSpeech(SAMPLE_SENTENCE, voice);
-        }
-        const sample = stockSamples.get(voiceId) ?? (await ai.synthesizeSpeech(SAMPLE_SENTENCE, voice));
-        stockSamples.set(voiceId, sample);
-        return sample;
-    };
 }
 
 /** Random, so that the name reveals nothing about the account to the AI service. */
