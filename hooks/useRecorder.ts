@@ -1,5 +1,5 @@
-import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { clamp } from 'es-toolkit/math';
+import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 

@@ -23,7 +23,7 @@ interface VoiceRowProps {
 export function VoiceRow({ voice, isSelected, onSelect, sample }: VoiceRowProps): ReactElement {
     const { t } = useTranslation();
     const voiceId = voice.id;
-    const name = getVoiceName(voice, t);
+    const name = getVoiceName(voice, t) ?? voice.name;
     const isLoading = sample.loadingVoiceId === voiceId;
     const isActive = isLoading || sample.playingVoiceId === voiceId;
     return (
