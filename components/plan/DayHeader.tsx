@@ -38,7 +38,7 @@ export function DayHeader({
     const month = formatPlanDate(day.date, isCompact ? 'MMM' : 'MMMM');
 
     return (
-        <View className="flex-row flex-wrap items-center gap-x-1">
+        <View className="flex-row flex-wrap items-center gap-x-1 pb-1.5">
             <Text variant="display" className={cn('grow', isCompact && 'text-2xl')}>
                 {relativeDayName ? t(`plan.${relativeDayName}`) : formatPlanDate(day.date, 'EEE d')}
             </Text>

@@ -1,82 +1,78 @@
-import { router } from 'expo-router';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SceneFan } from '@/components/feedback/SceneFan';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
-import { Button } from '@/components/ui/Button';
-import { ScreenColumn, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/Screen';
 import { getPlanDayKey } from '@/domain/planDays';
 import type { Profile } from '@/domain/records';
 import { usePlanDay } from '@/hooks/usePlanDays';
-import { useStartPlayerMode } from '@/hooks/usePlayerMode';
 
 import { WeekStrip } from './calendar/WeekStrip';
 import { DayHeader } from './DayHeader';
 import { DayStatusRow } from './DayStatusRow';
+import { PlanFooter } from './PlanFooter';
 import { Timeline } from './timeline/Timeline';
 import { useSelectedDate } from './useSelectedDate';
 
+const TWO_COLUMN_MIN_WIDTH = 720;
+
 export function PlanDayView({ profile }: { profile: Profile }): ReactElement {
     const { t } = useTranslation();
+    const { width, height } = useWindowDimensions();
     const { date, selectDate } = useSelectedDate();
     const planDay = usePlanDay(profile.id, date);
-    const startPlayerMode = useStartPlayerMode();
     const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
     const day = { profileId: profile.id, date };
-    const hasActivities = planDay !== null && planDay.activities.length > 0;
-    const openNewActivity = (): void => router.navigate({ pathname: '/activities/new', params: { date } });
+    const isEmpty = planDay === null || planDay.activities.length === 0;
+    const hasTwoColumns = width > height && width >= TWO_COLUMN_MIN_WIDTH;
+
+    const header = (
+        <View>
+            <DayHeader day={day} activities={planDay?.activities ?? []} onSelect={selectDate} />
+            <WeekStrip day={day} onSelect={selectDate} />
+            <DayStatusRow day={day} onSelect={selectDate} />
+        </View>
+    );
+    const footer = <PlanFooter day={day} isEmpty={isEmpty} />;
 
     return (
-        <>
-            <ScreenScrollView
-                ref={scrollViewRef}
-                refreshControl={<SyncRefreshControl />}
-                className="gap-0 pt-0"
-            >
-                <View className="gap-1.5">
-                    <DayHeader day={day} activities={planDay?.activities ?? []} onSelect={selectDate} />
-                    <WeekStrip day={day} onSelect={selectDate} />
+        <View className="flex-1 flex-row">
+            {hasTwoColumns && (
+                <View className="w-96">
+                    <ScreenScrollView className="py-0">{header}</ScreenScrollView>
+                    {footer}
                 </View>
-                <DayStatusRow day={day} onSelect={selectDate} />
-                {hasActivities ? (
-                    <Timeline key={getPlanDayKey(day)} planDay={planDay} scrollViewRef={scrollViewRef} />
-                ) : (
-                    <EmptyState
-                        className="grow pb-8"
-                        picture={<SceneFan scenes={['teeth', 'park', 'school']} />}
-                        title={t('plan.empty.title')}
-                        message={t('plan.empty.message', { name: profile.name })}
-                    />
-                )}
-            </ScreenScrollView>
-            {hasActivities ? (
-                <ScreenColumn className="flex-row gap-3 py-3">
-                    <Button
-                        variant="secondary"
-                        icon={Plus}
-                        label={t('common.add')}
-                        accessibilityLabel={t('plan.addActivity')}
-                        onPress={openNewActivity}
-                    />
-                    <Button
-                        icon={Play}
-                        label={t('plan.start')}
-                        onPress={() => startPlayerMode({ kind: 'plan', ...day })}
-                        className="flex-1"
-                    />
-                </ScreenColumn>
-            ) : (
-                <ScreenColumn className="py-3">
-                    <Button icon={Plus} label={t('plan.addActivity')} onPress={openNewActivity} />
-                </ScreenColumn>
             )}
-        </>
+            <View className="flex-1">
+                <ScreenScrollView
+                    ref={scrollViewRef}
+                    refreshControl={<SyncRefreshControl />}
+                    className="gap-0 pt-0"
+                >
+                    {!hasTwoColumns && header}
+                    {isEmpty ? (
+                        <EmptyState
+                            className="grow"
+                            picture={
+                                <SceneFan
+                                    scenes={['teeth', 'park', 'school']}
+                                    height={Math.min(150, height / 6)}
+                                />
+                            }
+                            title={t('plan.empty.title')}
+                            message={t('plan.empty.message', { name: profile.name })}
+                        />
+                    ) : (
+                        <Timeline key={getPlanDayKey(day)} planDay={planDay} scrollViewRef={scrollViewRef} />
+                    )}
+                </ScreenScrollView>
+                {!hasTwoColumns && footer}
+            </View>
+        </View>
     );
 }

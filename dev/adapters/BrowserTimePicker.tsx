@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useUniwind } from 'uniwind';
 
 import type { TimePickerProps } from '@/domain/adapters';
 
@@ -13,6 +14,7 @@ const INPUT_STYLE = {
 };
 
 export function BrowserTimePicker({ time, onChange }: TimePickerProps): ReactElement {
+    const { theme } = useUniwind();
     return (
         <input
             autoFocus
@@ -21,7 +23,7 @@ export function BrowserTimePicker({ time, onChange }: TimePickerProps): ReactEle
             defaultValue={time}
             // The value is empty while the hours or the minutes are cleared.
             onChange={({ target }) => target.value && onChange(target.value)}
-            style={INPUT_STYLE}
+            style={{ ...INPUT_STYLE, colorScheme: theme }}
         />
     );
 }

@@ -6,9 +6,9 @@ import demoAccounts from '@/dev/demoAccounts.json';
 import { toPlanDate } from '@/domain/planDays';
 import limits from '@/generated/limits.json';
 
+import { captureMainScreen, captureScreen } from './captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
-import { captureMainScreen, captureScreen } from './captureScreen';
 
 const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wellington';
 const LONGEST_TITLE =
@@ -20,7 +20,11 @@ async function openPlan(page: Page, credentials: Parameters<typeof signIn>[1]) {
 }
 
 test('captures a planned day', async ({ page, context }) => {
-    await openPlan(page, demoAccounts.voice);
+    await signIn(page, demoAccounts.voice);
+    await expect(getButton(page, 'Continue the day')).toBeVisible();
+    await captureScreen(page, 'home-plan-in-progress');
+
+    await page.getByRole('tab', { name: 'Plan' }).click();
     await expect(page.getByText('Saved on this phone')).toBeVisible();
     await captureMainScreen(page, 'plan');
 
@@ -47,11 +51,13 @@ test('captures the options of a day', async ({ page }) => {
     await getButton(page, /^Repeat this day/).click();
     await captureScreen(page, 'plan-repeat-planned-week');
     await getButton(page, 'More weeks').click();
-    await captureMainScreen(page, 'plan-repeat');
 
     await page.getByRole('radio', { name: 'Replace them' }).click();
     await getButton(page, /^Copy to/).click();
     await captureScreen(page, 'plan-repeat-replace');
+
+    await getButton(page, 'Cancel').click();
+    await captureScreen(page, 'plan-repeat');
 });
 
 test('captures a new activity', async ({ page }) => {

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import demoAccounts from '@/dev/demoAccounts.json';
 
+import { captureMainScreen, captureScreen } from './captureScreen';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import { pickPhoto } from '../support/pickPhoto';
 import { PHOTO_PATHS } from '../support/testAccount';
-import { captureMainScreen, captureScreen } from './captureScreen';
 
 const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wellington';
 

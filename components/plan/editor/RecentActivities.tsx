@@ -33,7 +33,7 @@ export function RecentActivities({ day, hasTimes, onSelect }: RecentActivitiesPr
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
                 className="-mx-5"
-                contentContainerClassName="gap-2.5 px-5"
+                contentContainerClassName="gap-3.5 px-5"
             >
                 {activities.map((activity) => (
                     <PictureTile
