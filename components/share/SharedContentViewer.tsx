@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContentViewer } from '@/components/player/ContentViewer';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowError } from '@/hooks/useErrorMessage';
-import { useRegionPaperSize } from '@/hooks/usePrint';
+import { useRegionPaperSize } from '@/hooks/useRegionPaperSize';
 import { useHttpClient } from '@/hooks/useServices';
 import { getSharedPath, type SharedContent } from '@/services/shareService';
 
@@ -20,6 +20,7 @@ export function SharedContentViewer({
     content: SharedContent;
 }): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const showError = useShowError();
     const paperSize = useRegionPaperSize();
     const sharedUrl = useHttpClient().getUri({ url: getSharedPath(token) });

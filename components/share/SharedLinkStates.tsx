@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { IconTile } from '@/components/ui/IconTile';
 import { getErrorCode, isServerUnreachable } from '@/domain/errors';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 export function RevokedLinkNotice(): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     return (
         <EmptyState
             className="grow pb-16"

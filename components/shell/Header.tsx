@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
-import { navigateBack } from './navigateBack';
+import { useNavigateBack } from './useNavigateBack';
 
 /** `children` are banners, shown below the title row. */
 interface HeaderProps extends PropsWithChildren {
@@ -46,15 +46,20 @@ interface StackHeaderProps extends HeaderProps {
 
 export function StackHeader({
     dismissal = 'back',
-    onDismiss = navigateBack,
+    onDismiss,
     ...headerProps
 }: StackHeaderProps): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const icon = dismissal === 'back' ? ChevronLeft : X;
     return (
         <Header
             leading={
-                <IconButton icon={icon} accessibilityLabel={t(`common.${dismissal}`)} onPress={onDismiss} />
+                <IconButton
+                    icon={icon}
+                    accessibilityLabel={t(`common.${dismissal}`)}
+                    onPress={onDismiss ?? navigateBack}
+                />
             }
             {...headerProps}
         />

@@ -7,11 +7,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 
 import { StackHeader } from './Header';
-import { navigateBack } from './navigateBack';
+import { useNavigateBack } from './useNavigateBack';
 
 /** Shown for an unknown URL, and for a route whose record has been deleted. */
 export function NotFoundScreen(): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     return (
         <Screen>
             <StackHeader />
