@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -16,13 +17,17 @@ import { Text } from '@/components/ui/Text';
 import { getErrorCode } from '@/domain/errors';
 import type { PaperSize } from '@/domain/paperSize';
 import type { CreationType } from '@/domain/records';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useRegionPaperSize, useSharePdf, type PdfRequest } from '@/hooks/usePrint';
+import { useErrorMessage, useShowError } from '@/hooks/useErrorMessage';
+import { useRegionPaperSize } from '@/hooks/useRegionPaperSize';
+import { useAdapters, useFileTransfer } from '@/hooks/useServices';
 import { useConnection, usePendingWriteCount } from '@/hooks/useSyncStatus';
 
 const PAPER_SIZES: PaperSize[] = ['a4', 'letter'];
 
-interface PrintSheetProps extends SheetProps, Pick<PdfRequest, 'pdfPath' | 'title'> {
+interface PrintSheetProps extends SheetProps {
+    /** The API path that renders the PDF, without a query. */
+    pdfPath: string;
+    title: string;
     contentType: CreationType | 'day';
 }
 
@@ -30,11 +35,23 @@ export function PrintSheet({ isOpen, onClose, pdfPath, title, contentType }: Pri
     const { t } = useTranslation();
     const [paperSize, setPaperSize] = useState(useRegionPaperSize());
     const isOffline = useConnection() === 'offline';
-    const request = useSharePdf();
+    const { sharing } = useAdapters();
+    const showError = useShowError();
+    const download = useMutation({ mutationFn: useFileTransfer().downloadTemporaryFile });
 
     function closeSheet(): void {
-        request.reset();
+        // This also drops `onSuccess`, so no share sheet appears after the creator has left.
+        download.reset();
         onClose();
+    }
+
+    function downloadAndSharePdf(): void {
+        download.mutate(`${pdfPath}?paperSize=${paperSize}`, {
+            onSuccess: (uri) => {
+                closeSheet();
+                sharing.sharePdf({ uri, title }).catch(showError);
+            },
+        });
     }
 
     return (
@@ -55,13 +72,13 @@ export function PrintSheet({ isOpen, onClose, pdfPath, title, contentType }: Pri
                     ))}
                 </List>
             </View>
-            <PrintNotice isOffline={isOffline} error={request.error} />
+            <PrintNotice isOffline={isOffline} error={download.error} />
             <Button
                 icon={Printer}
                 label={t('print.submit')}
-                isBusy={request.isPending}
+                isBusy={download.isPending}
                 isDisabled={isOffline}
-                onPress={() => request.mutate({ pdfPath, title, paperSize }, { onSuccess: closeSheet })}
+                onPress={downloadAndSharePdf}
             />
         </Sheet>
     );
