@@ -1,11 +1,7 @@
 import { partition } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
 
 import type { Creation } from '@/domain/records';
-
-/** Phone keyboards curl apostrophes and quotes, and pasted text carries invisible format characters. */
-const IGNORED_CHARACTERS = /['‘’ʼ`´"“”\p{Cf}]/gu;
-const TERM_SEPARATOR = /[\s\p{Cc}]+/u;
+import { createQueryMatcher, normalizeSearchText } from '@/domain/searchText';
 
 interface SearchEntry {
     creation: Creation;
@@ -16,11 +12,6 @@ interface SearchEntry {
 
 /** Records are immutable, so a sync normalizes only the creations that it changed. */
 const entriesByCreation = new WeakMap<Creation, SearchEntry>();
-
-/** `deburr` decomposes only Latin letters itself. Upper case also merges the two forms of the Greek sigma. */
-function normalizeSearchText(text: string): string {
-    return deburr(text.normalize('NFD')).replace(IGNORED_CHARACTERS, '').toUpperCase();
-}
 
 function getSearchEntry(creation: Creation): SearchEntry {
     const { title, pages } = creation;
@@ -40,9 +31,8 @@ export function createSearchIndex(creations: Creation[]): SearchEntry[] {
 
 /** Returns the creations that contain every word of `query`, with title matches first. */
 export function searchCreations(index: SearchEntry[], query: string): Creation[] {
-    const terms = normalizeSearchText(query).split(TERM_SEPARATOR);
-    const hasAllTerms = (text: string): boolean => terms.every((term) => text.includes(term));
-    const matches = index.filter(({ fullText }) => hasAllTerms(fullText));
-    const [titleMatches, pageMatches] = partition(matches, ({ title }) => hasAllTerms(title));
+    const matchesQuery = createQueryMatcher(query);
+    const matches = index.filter(({ fullText }) => matchesQuery(fullText));
+    const [titleMatches, pageMatches] = partition(matches, ({ title }) => matchesQuery(title));
     return [...titleMatches, ...pageMatches].map(({ creation }) => creation);
 }

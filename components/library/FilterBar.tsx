@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -10,17 +10,24 @@ import { useLibraryFilter } from './useLibraryFilter';
 export const FilterBar = memo(function FilterBar(): ReactElement {
     const { t } = useTranslation();
     const { filter, updateFilter } = useLibraryFilter();
+    const scrollViewRef = useRef<ScrollView>(null);
     const typeOptions = [
         { value: undefined, label: t('library.filter.allTypes') },
         { value: 'story', label: t('library.filter.stories') },
         { value: 'routine', label: t('library.filter.routines') },
     ] as const;
 
+    function revealStatusChip(): void {
+        if (filter.status) scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+
     return (
         <ScrollView
+            ref={scrollViewRef}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
+            onContentSizeChange={revealStatusChip}
             className="-mx-5"
             contentContainerClassName="gap-2 px-5"
         >

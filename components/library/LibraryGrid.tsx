@@ -1,8 +1,10 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
+import { SearchField } from '@/components/ui/SearchField';
 import type { Creation } from '@/domain/records';
 import { useCreations } from '@/hooks/useCreations';
 
@@ -10,7 +12,6 @@ import { FilterBar } from './FilterBar';
 import { LibraryCard } from './LibraryCard';
 import { LibraryFooter } from './LibraryFooter';
 import { EmptyLibrary, NoResults } from './LibraryStates';
-import { SearchField } from './SearchField';
 import { useColumnCount } from './useColumnCount';
 import { useLibraryFilter } from './useLibraryFilter';
 import { useLibraryResults } from './useLibraryResults';
@@ -29,6 +30,7 @@ function getCreationId({ id }: Creation): string {
 }
 
 export function LibraryGrid({ profileId, onOpenActions }: LibraryGridProps): ReactElement {
+    const { t } = useTranslation();
     const columnCount = useColumnCount();
     const { filter, updateFilter } = useLibraryFilter();
     const [query, setQuery] = useState('');
@@ -50,7 +52,7 @@ export function LibraryGrid({ profileId, onOpenActions }: LibraryGridProps): Rea
 
     const header = (
         <View className="gap-2 px-1.5 pt-1 pb-2">
-            <SearchField query={query} onChange={setQuery} />
+            <SearchField label={t('library.search')} query={query} onChange={setQuery} />
             <FilterBar />
         </View>
     );

@@ -13,7 +13,7 @@ import { IconTile } from '@/components/ui/IconTile';
 
 import { useColumnCount } from './useColumnCount';
 
-const SKELETON_ROW_COUNT = 3;
+const SKELETON_ROW_COUNT = 2;
 
 export function LibrarySkeleton(): ReactElement {
     const columnCount = useColumnCount();

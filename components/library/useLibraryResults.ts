@@ -1,23 +1,22 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createSearchIndex, searchCreations } from '@/domain/librarySearch';
 import type { Creation } from '@/domain/records';
 
 import type { LibraryFilter } from './useLibraryFilter';
 
-/** `query` is deferred, so a typed character appears without waiting for the grid. */
+/** `query` is not deferred: FlashList changes its layouts while rendering, and throws if a render is interrupted. */
 export function useLibraryResults(
     creations: Creation[],
     { type, status }: LibraryFilter,
     query: string,
 ): Creation[] {
     const searchIndex = useMemo(() => createSearchIndex(creations), [creations]);
-    const deferredQuery = useDeferredValue(query);
     return useMemo(
         () =>
-            searchCreations(searchIndex, deferredQuery).filter(
+            searchCreations(searchIndex, query).filter(
                 (creation) => (!type || creation.type === type) && (!status || creation.status === status),
             ),
-        [searchIndex, deferredQuery, type, status],
+        [searchIndex, query, type, status],
     );
 }
