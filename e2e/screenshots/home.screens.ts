@@ -27,6 +27,33 @@ test('captures Home offline', async ({ page, context }) => {
     await captureScreen(page, 'home-offline');
 });
 
+test('captures a write that the server rejected', async ({ page, account }) => {
+    const profile = await account.createProfile();
+    await page.route(`${API_URL}/profiles/${profile.id}`, (route) =>
+        route.fulfill({ status: 400, json: { code: 'validation_failed' } }),
+    );
+    await signIn(page, account);
+    await getButton(page, /^Switch profile/).click();
+    await getButton(page, "Edit Leo's profile").click();
+    await page.getByLabel('Pronouns').fill('he/him');
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, 'Review')).toBeVisible();
+    await captureScreen(page, 'home-failed-write');
+
+    await getButton(page, 'Review').click();
+    await captureScreen(page, 'home-failed-write-sheet');
+});
+
+test('captures the conflict notice', async ({ page, account }) => {
+    const profile = await account.createProfile();
+    const creation = await account.createGeneratedCreation(profile.id);
+    await account.saveCreation(creation, { title: 'My dentist visit' });
+    await account.saveCreation(creation, { title: 'Seeing the dentist' });
+    await signIn(page, account);
+    await expect(getButton(page, /Conflict copy/).locator('img')).toBeVisible();
+    await captureScreen(page, 'home-conflict');
+});
+
 test('captures Home before the first sync', async ({ page, account }) => {
     await page.route(`${API_URL}/sync*`, () => undefined);
     await signIn(page, account);
