@@ -56,6 +56,10 @@ module.exports = defineConfig(
                 'error',
                 { argsIgnorePattern: '^_', ignoreRestSiblings: true },
             ],
+            // package.json overrides this plugin with a version that knows `useEffectEvent`, and Expo's
+            // configuration cannot read that version's preset.
+            'react-hooks/exhaustive-deps': 'error',
+            'react-hooks/rules-of-hooks': 'error',
             'import/order': [
                 'error',
                 {
