@@ -6,7 +6,8 @@ import { requestReview } from 'expo-store-review';
 import { BackHandler } from 'react-native';
 
 import { actAndSettle, openLink, pressAndroidBack } from '@/__tests__/support/device';
-import { buildProfile, PASSWORD } from '@/__tests__/support/factories';
+import { buildProfile, PASSWORD, PROFILE_ID } from '@/__tests__/support/factories';
+import { enterText } from '@/__tests__/support/pressControl';
 import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
 import { showToast } from '@/native/showToast';
 import { playerPinStore } from '@/stores/playerStore';
@@ -38,6 +39,7 @@ const LINKS = ['/library', '/sign-in', '/s/token', '/unknown/path', '/_sitemap']
 function sendGateEvent(eventName: string, nativeEvent: object = {}): Promise<void> {
     return actAndSettle(() =>
         fireEvent(getButton('Leave Player mode'), eventName, {
+            preventDefault: jest.fn(),
             nativeEvent: { pageX: 350, pageY: 40, touches: [{}], ...nativeEvent },
         }),
     );
@@ -58,9 +60,10 @@ function expectHome(): void {
     expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 }
 
-async function startFromViewer(): Promise<void> {
-    await renderApp({ profiles: [buildProfile()], creations: [routine] });
+async function startFromViewer(): Promise<TestApp> {
+    const app = await renderApp({ profiles: [buildProfile()], creations: [routine] });
     await pressButtons(/^Washing hands/, 'Start Player mode', 'Got it');
+    return app;
 }
 
 describe('Player mode', () => {
@@ -110,6 +113,25 @@ describe('Player mode', () => {
         await exitPlayerMode();
 
         expect(getButton(/sign in/i)).toBeOnTheScreen();
+    });
+
+    it("does not restore the creator's screens when the session expired meanwhile", async () => {
+        const app = await startFromViewer();
+        app.server.revokeSessions();
+        await app.pushRecords({});
+
+        await exitPlayerMode();
+
+        expect(getButton(/sign in/i)).toBeOnTheScreen();
+    });
+
+    it('can still be left after its profile is deleted', async () => {
+        const app = await renderPlanPlayer([{}]);
+        await app.pushRecords({ deletions: [{ recordType: 'profile', id: PROFILE_ID }] });
+
+        await exitPlayerMode();
+
+        expectHome();
     });
 
     it('shows no toast', async () => {
@@ -243,7 +265,7 @@ describe('the gate with a PIN', () => {
 
     async function resetPin(password: string): Promise<void> {
         await pressButtons('Forgot the PIN?');
-        await actAndSettle(() => fireEvent.changeText(screen.getByLabelText('Account password'), password));
+        await enterText('Account password', password);
         await pressButtons('Remove PIN and leave');
     }
 

@@ -55,3 +55,11 @@ export async function captureMainScreen(page: Page, name: string) {
     }
     await page.setViewportSize(PHONE_VIEWPORT);
 }
+
+/** Captures a short-lived state while `page.clock` is paused. It skips axe, which needs running timers. */
+export async function capturePausedScreen(page: Page, name: string) {
+    for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await saveStableScreenshot(page, `${colorScheme}/${name}.png`);
+    }
+}

@@ -6,10 +6,10 @@ import type { PlaybackContent } from '@/domain/playbackContent';
 import { INITIAL_PROGRESS } from '@/domain/playerProgress';
 import { useProgress } from '@/hooks/usePlayback';
 
-import type { PlayerAction } from '../frame/PlayerButtons';
 import { ContentCompletion } from './ContentCompletion';
 import { RoutineView } from './RoutineView';
 import { StoryView } from './StoryView';
+import type { PlayerAction } from '../frame/PlayerButtons';
 
 interface ContentPlayerProps {
     content: PlaybackContent;

@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 
 import type { PlaybackPage } from '@/domain/playbackContent';
 
+import { PageVideo } from './PageVideo';
 import { PlaybackImage } from '../frame/PlaybackImage';
 import { TEXT_VARIANTS } from '../frame/PlayerText';
 import { FOOTER_HEIGHT, SCREEN_MARGIN, usePlayerLayout } from '../frame/usePlayerLayout';
 import { VisualTimer } from '../timer/VisualTimer';
-import { PageVideo } from './PageVideo';
 
 /** In portrait the picture shrinks until this many lines of text fit below it. */
 const RESERVED_LINE_COUNT = 5.5;

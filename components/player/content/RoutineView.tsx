@@ -8,12 +8,12 @@ import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { usePageNarration, type NarrationControl } from '@/hooks/useNarration';
 import { playLightHaptic } from '@/native/haptics';
 
+import { PageLayout } from './PageLayout';
+import type { PageViewProps } from './pageViewProps';
 import { ListenButton, MainButton, UndoButton } from '../frame/PlayerButtons';
 import { PlayerFrame } from '../frame/PlayerFrame';
 import { PlayerText } from '../frame/PlayerText';
 import { usePlayerLayout } from '../frame/usePlayerLayout';
-import { PageLayout } from './PageLayout';
-import type { PageViewProps } from './pageViewProps';
 
 /** Measured at text scale 1. In a narrower column, words beside the speaker button would break. */
 const MIN_SIDE_BY_SIDE_WIDTH = 300;

@@ -8,12 +8,12 @@ import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { usePageNarration } from '@/hooks/useNarration';
 import { usePlayback } from '@/hooks/usePlayback';
 
-import { ListenButton } from '../frame/PlayerButtons';
-import { PlayerFrame } from '../frame/PlayerFrame';
-import { PlayerText } from '../frame/PlayerText';
 import { Carousel } from './Carousel';
 import { PageLayout } from './PageLayout';
 import type { PageViewProps } from './pageViewProps';
+import { ListenButton } from '../frame/PlayerButtons';
+import { PlayerFrame } from '../frame/PlayerFrame';
+import { PlayerText } from '../frame/PlayerText';
 
 export function StoryView({
     pages,

@@ -9,12 +9,12 @@ import { isAwaitingChoice, type PlayerDay } from '@/domain/playerDay';
 import type { Activity } from '@/domain/records';
 import { useNarration } from '@/hooks/useNarration';
 
-import { MainButton, UndoButton, type MainButtonProps } from '../frame/PlayerButtons';
-import { PlayerFrame, PlayerTitle } from '../frame/PlayerFrame';
 import { CurrentActivityCard } from './CurrentActivityCard';
 import { DayList } from './DayList';
 import { getActivitySpeech, prependChangeSpeech } from './daySpeech';
 import { useActivityActions } from './useActivityActions';
+import { MainButton, UndoButton, type MainButtonProps } from '../frame/PlayerButtons';
+import { PlayerFrame, PlayerTitle } from '../frame/PlayerFrame';
 
 interface ActiveDayProps {
     dayRef: PlanDayRef;

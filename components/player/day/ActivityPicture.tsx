@@ -21,12 +21,11 @@ export function ActivityPicture({
     placeholder = { icon: Sun, tone: 'accent' },
 }: ActivityPictureProps): ReactElement {
     return (
-        <View className="overflow-hidden rounded-2xl bg-surface">
+        <View className="overflow-hidden rounded-2xl bg-surface" style={{ width: size, height: size }}>
             <PlaybackImage
                 mediaKey={imageKey}
                 placeholder={{ ...placeholder, iconSize: size * 0.45 }}
-                className={cn(isCrossedOut && 'opacity-60')}
-                style={{ width: size, height: size }}
+                className={cn('flex-1', isCrossedOut && 'opacity-60')}
             />
             {isCrossedOut && (
                 <View testID="crossed-out-picture" className="absolute inset-0 items-center justify-center">

@@ -16,10 +16,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getActivityLabel, type DayRow, type RowStatus } from '@/domain/playerDay';
 import { useSpeakText } from '@/hooks/useNarration';
 
-import { PlayerText } from '../frame/PlayerText';
-import { usePlayerLayout } from '../frame/usePlayerLayout';
 import { ActivityPicture } from './ActivityPicture';
 import { ActivityThumbnail } from './ActivityThumbnail';
+import { PlayerText } from '../frame/PlayerText';
+import { usePlayerLayout } from '../frame/usePlayerLayout';
 
 export const ROW_PICTURE_SIZE = 60;
 

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
 import type { Activity } from '@/domain/records';
 
-import { PlaybackImage } from '../frame/PlaybackImage';
 import { ActivityPicture } from './ActivityPicture';
+import { PlaybackImage } from '../frame/PlaybackImage';
 
 /** By option index. Options without a picture differ in shape, so they can be told apart without reading. */
 export const OPTION_PLACEHOLDERS = [

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import type { PlayerDay } from '@/domain/playerDay';
 
-import { PlayerText } from '../frame/PlayerText';
-import { usePlayerLayout } from '../frame/usePlayerLayout';
 import { ActivityPicture } from './ActivityPicture';
 import { ActivityThumbnail } from './ActivityThumbnail';
 import { joinTitles } from './daySpeech';
+import { PlayerText } from '../frame/PlayerText';
+import { usePlayerLayout } from '../frame/usePlayerLayout';
 
 const PICTURE_SIZE = 68;
 const MIN_TEXT_WIDTH = 130;

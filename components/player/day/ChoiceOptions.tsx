@@ -5,10 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ChoiceOption } from '@/domain/records';
 
-import { PlayerText } from '../frame/PlayerText';
-import { usePlayerLayout } from '../frame/usePlayerLayout';
 import { ActivityPicture } from './ActivityPicture';
 import { OPTION_PLACEHOLDERS } from './ActivityThumbnail';
+import { PlayerText } from '../frame/PlayerText';
+import { usePlayerLayout } from '../frame/usePlayerLayout';
 
 const OPTION_GAP = 8;
 const OPTION_PADDING = 6;

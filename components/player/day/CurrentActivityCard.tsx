@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,20 +11,21 @@ import type { Activity } from '@/domain/records';
 import type { NarrationControl } from '@/hooks/useNarration';
 import { usePlayback } from '@/hooks/usePlayback';
 
+import { ActivityThumbnail } from './ActivityThumbnail';
+import { ChoiceOptions } from './ChoiceOptions';
+import type { ActivityActions } from './useActivityActions';
 import { ListenButton, SecondaryButton } from '../frame/PlayerButtons';
 import { PlayerText } from '../frame/PlayerText';
 import { SCREEN_MARGIN, usePlayerLayout } from '../frame/usePlayerLayout';
 import { VisualTimer } from '../timer/VisualTimer';
-import { ActivityThumbnail } from './ActivityThumbnail';
-import { ChoiceOptions } from './ChoiceOptions';
-import type { ActivityActions } from './useActivityActions';
 
 /** The card's border and padding. */
 const CARD_INSET = 15;
 const SIDE_COLUMN_WIDTH = 104;
 const PORTRAIT_HEIGHT_FRACTION = 0.42;
-const LANDSCAPE_TITLE_HEIGHT = 82;
-const LANDSCAPE_TIMER_HEIGHT = 82;
+const MIN_PICTURE_SIZE = 130;
+const TITLE_HEIGHT = 82;
+const TIMER_HEIGHT = 82;
 
 function NowBadge({ time }: Pick<Activity, 'time'>): ReactElement {
     const { t } = useTranslation();
@@ -51,9 +53,11 @@ export function CurrentActivityCard({
     const { settings } = usePlayback();
     const { isLandscape, columnWidth, bodyHeight } = usePlayerLayout();
     const innerWidth = columnWidth - 2 * (SCREEN_MARGIN + CARD_INSET);
+    const timerHeight = activity.timerSeconds === null ? 0 : TIMER_HEIGHT;
     const maxPictureHeight = isLandscape
-        ? bodyHeight - LANDSCAPE_TITLE_HEIGHT - (activity.timerSeconds === null ? 0 : LANDSCAPE_TIMER_HEIGHT)
+        ? bodyHeight - TITLE_HEIGHT - timerHeight
         : bodyHeight * PORTRAIT_HEIGHT_FRACTION;
+    const pictureSize = clamp(maxPictureHeight, MIN_PICTURE_SIZE, innerWidth - SIDE_COLUMN_WIDTH);
     const isChoosing = isAwaitingChoice(activity);
     const { title } = getActivityLabel(activity);
     const heading = (
@@ -84,10 +88,7 @@ export function CurrentActivityCard({
             ) : (
                 <>
                     <View className="flex-row gap-3">
-                        <ActivityThumbnail
-                            activity={activity}
-                            size={Math.min(innerWidth - SIDE_COLUMN_WIDTH, maxPictureHeight)}
-                        />
+                        <ActivityThumbnail activity={activity} size={pictureSize} />
                         <View className="flex-1 items-center justify-between gap-2">
                             <NowBadge time={activity.time} />
                             <ListenButton {...narration} />

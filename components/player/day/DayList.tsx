@@ -3,9 +3,9 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { DayRow, PlayerDay } from '@/domain/playerDay';
 
-import { FOOTER_HEIGHT, usePlayerLayout } from '../frame/usePlayerLayout';
 import { ActivityRow, ROW_PICTURE_SIZE } from './ActivityRow';
 import { ChangeNotice } from './ChangeNotice';
+import { FOOTER_HEIGHT, usePlayerLayout } from '../frame/usePlayerLayout';
 
 /** A row's padding and the gap below it. */
 const ROW_SPACING = 30;

@@ -19,7 +19,7 @@ export interface ActivityActions {
 }
 
 export function useActivityActions(dayRef: PlanDayRef, activity: Activity): ActivityActions {
-    const { settings } = usePlayback();
+    const { settings, registerTap } = usePlayback();
     const { chooseOption } = usePlanActions();
     const { openActivity } = usePlayerSessionActions();
     const { completeActivity } = useActivityCompletion(dayRef);
@@ -37,6 +37,8 @@ export function useActivityActions(dayRef: PlanDayRef, activity: Activity): Acti
         },
         skipActivity: () => completeActivity(activity.id, { isSkipped: true }),
         chooseOption(option) {
+            // A repeat of this tap must not press the button that takes the option's position.
+            registerTap();
             // The choice is always said aloud. Automatic narration says it as the activity's new title.
             if (settings.narrationMode === 'tap') speakText(option.title);
             void chooseOption(dayRef, activity.id, option.id);

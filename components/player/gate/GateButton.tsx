@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTimeout } from '@/hooks/useTimeout';
 
-import { ProgressArc } from '../frame/ProgressArc';
 import { HOLD_DURATION_MS, useHoldGesture } from './useHoldGesture';
+import { ProgressArc } from '../frame/ProgressArc';
 
 const HINT_DURATION_MS = 3000;
 const RING_INTERVAL_MS = 32;

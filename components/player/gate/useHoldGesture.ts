@@ -48,7 +48,9 @@ export function useHoldGesture({ onComplete, onEarlyRelease }: HoldCallbacks): H
             onResponderMove({ nativeEvent: { pageX, pageY } }) {
                 if (hold && Math.hypot(pageX - hold.pageX, pageY - hold.pageY) > MAX_HOLD_DISTANCE) endHold();
             },
-            onResponderRelease() {
+            onResponderRelease(event) {
+                // The release must not also press the backdrop that has opened under the finger.
+                event.preventDefault();
                 if (hold) onEarlyRelease();
                 endHold();
             },

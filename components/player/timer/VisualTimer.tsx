@@ -12,8 +12,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-import { ProgressArc } from '../frame/ProgressArc';
 import { useVisualTimer, type VisualTimerOptions } from './useVisualTimer';
+import { ProgressArc } from '../frame/ProgressArc';
 
 const DISC_SIZE = 56;
 const ACTION_ICONS = { paused: Play, running: Pause, finished: RotateCcw };
