@@ -68,7 +68,7 @@ describe('GET /creations/:id/pdf', () => {
         expect(pdf.sizeInPoints).toEqual(expectedSize);
     });
 
-    it.each(['Zoë Nguyễn Łukasz', 'Ярослав', 'Νίκος', '<b>Sam</b> (\\) &amp;'])(
+    it.each(['Zoë Nguyễn Łukasz', 'Ярослав', 'Νίκος', '看牙医', 'ひろし', '민준', '<b>Sam</b> (\\) &amp;'])(
         'prints "%s" as written',
         async (title) => {
             const { id } = await insertApprovedCreation(user, profile.id, { title });
@@ -107,6 +107,31 @@ describe('GET /creations/:id/pdf', () => {
         const response = await user.api.get(`/creations/${id}/pdf`);
 
         expect(response.headers['content-disposition']).toContain(expectedParameter);
+    });
+
+    it.each(['أحمد', 'נועה', 'प्रिया', 'Sam 👩‍⚕️'])('has a glyph for each character of "%s"', async (title) => {
+        const { id } = await insertApprovedCreation(user, profile.id, { title });
+
+        const pdf = await downloadPdf(user.api.get(`/creations/${id}/pdf`));
+
+        expect(pdf.text).not.toContain('□');
+    });
+
+    it('marks and explains the characters that no font has', async () => {
+        const { id } = await insertApprovedCreation(user, profile.id, { title: 'Hello ሰላም' });
+
+        const pdf = await downloadPdf(user.api.get(`/creations/${id}/pdf`));
+
+        expect(pdf.pageTexts[0]).toContain('Hello □□□ Dayleaf can’t print the characters shown as boxes.');
+    });
+
+    it('breaks Chinese lines without hyphens', async () => {
+        const text = '明天我要去看牙医'.repeat(10);
+        const { id } = await insertApprovedCreation(user, profile.id, { pageTexts: Array(4).fill(text) });
+
+        const pdf = await downloadPdf(user.api.get(`/creations/${id}/pdf`));
+
+        expect(pdf.pageTexts[1].replaceAll(' ', '')).toContain(text);
     });
 
     it('prints the approved content while an edit awaits approval', async () => {

@@ -1,7 +1,8 @@
-import { renderToBuffer } from '@react-pdf/renderer';
+import { type DocumentProps, renderToBuffer } from '@react-pdf/renderer';
 import { format, parseISO } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 
+import type { ReactElement } from 'react';
 import { planDays } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { ClientAddress } from '../auth/auth.service.js';
@@ -13,6 +14,7 @@ import type { SharedContent } from '../shares/shares.schemas.js';
 import { getActiveShare, getApprovedContent } from '../shares/shares.service.js';
 import { loadActivityCard } from './activityCard.js';
 import { CardSheet } from './documents/CardSheet.js';
+import { loadFonts } from './documents/fonts.js';
 import { StoryBooklet } from './documents/StoryBooklet.js';
 import { formatTimer } from './formatTimer.js';
 import type { PaperSize } from './print.schemas.js';
@@ -34,6 +36,11 @@ function createFileName(title: string): string {
     return `${/^.{1,60}/u.exec(words)?.[0].trim() ?? 'Dayleaf'}.pdf`;
 }
 
+async function renderPdf(document: ReactElement<DocumentProps>): Promise<Buffer> {
+    await loadFonts();
+    return renderToBuffer(document);
+}
+
 async function printContent(
     dependencies: Dependencies,
     ownerId: string,
@@ -47,7 +54,7 @@ async function printContent(
             caption: timerSeconds === null ? '' : formatTimer(timerSeconds),
         })),
     );
-    const bytes = await renderToBuffer(
+    const bytes = await renderPdf(
         type === 'story' ? (
             <StoryBooklet title={title} pages={cards} paperSize={paperSize} />
         ) : (
@@ -94,7 +101,7 @@ export async function printPlanDay(
     );
     const title = `${profile.name}’s day`;
     const subtitle = format(parseISO(date), 'EEEE, d MMMM yyyy');
-    const bytes = await renderToBuffer(
+    const bytes = await renderPdf(
         <CardSheet title={title} subtitle={subtitle} cards={cards} paperSize={paperSize} />,
     );
     return { fileName: createFileName(`${title} ${date}`), bytes };

@@ -2,6 +2,7 @@ import { Image, Path, StyleSheet, Svg, Text, View } from '@react-pdf/renderer';
 import type { ReactElement } from 'react';
 
 import { colors } from './theme.js';
+import { markMissingGlyphs } from './UserText.js';
 
 export interface LabeledPicture {
     text: string;
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
 /** Shows the first letter of `picture.text` when there is no image. */
 export function CardPicture({ picture, size, isCrossedOut = false }: CardPictureProps): ReactElement {
     const frame = { width: size, height: size, borderRadius: size / 9, opacity: isCrossedOut ? 0.45 : 1 };
-    const [initial] = picture.text.toUpperCase();
+    const [initial] = markMissingGlyphs(picture.text.toUpperCase());
     return (
         <View style={{ width: size, height: size }}>
             {picture.image ? (

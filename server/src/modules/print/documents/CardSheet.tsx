@@ -5,6 +5,7 @@ import type { PaperSize } from '../print.schemas.js';
 import { PageFooter } from './PageFooter.js';
 import { PictureCard, type Card } from './PictureCard.js';
 import { colors, PAGE_SIZES, pageStyle } from './theme.js';
+import { UserText } from './UserText.js';
 
 interface CardSheetProps {
     title: string;
@@ -30,7 +31,7 @@ export function CardSheet({ title, subtitle, cards, paperSize }: CardSheetProps)
     return (
         <Document title={title} creator="Dayleaf">
             <Page size={PAGE_SIZES[paperSize]} style={pageStyle}>
-                <Text style={styles.title}>{title}</Text>
+                <UserText style={styles.title} text={title} />
                 <Text style={styles.subtitle}>{subtitle}</Text>
                 {cards.length === 0 && <Text style={styles.emptyMessage}>Nothing is planned yet.</Text>}
                 {rowOffsets.map((offset) => (
@@ -39,7 +40,7 @@ export function CardSheet({ title, subtitle, cards, paperSize }: CardSheetProps)
                             <PictureCard
                                 key={index}
                                 card={card}
-                                number={offset + index + 1}
+                                ordinal={offset + index + 1}
                                 pictureSize={PICTURE_SIZES[paperSize]}
                             />
                         ))}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CardPicture, type LabeledPicture } from './CardPicture.js';
 import { colors } from './theme.js';
+import { UserText } from './UserText.js';
 
 export interface Card extends LabeledPicture {
     /** The time of day and the timer duration, or an empty string. */
@@ -14,7 +15,7 @@ export interface Card extends LabeledPicture {
 
 interface PictureCardProps {
     card: Card;
-    number: number;
+    ordinal: number;
     pictureSize: number;
 }
 
@@ -24,7 +25,7 @@ const styles = StyleSheet.create({
     card: { width: CARD_WIDTH, padding: 10, gap: 6, border: `1 solid ${colors.border}`, borderRadius: 16 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     header: { minHeight: 22 },
-    number: { fontSize: 15, color: colors.accent },
+    ordinal: { fontSize: 15, color: colors.accent },
     caption: { flex: 1, fontSize: 10, color: colors.muted },
     checkBox: { width: 22, height: 22, border: `1.5 solid ${colors.foreground}`, borderRadius: 6 },
     picture: { alignItems: 'center' },
@@ -45,7 +46,7 @@ function ChoiceOptions({ options, height }: { options: LabeledPicture[]; height:
             {options.map((option, index) => (
                 <View key={index} style={styles.row}>
                     <CardPicture picture={option} size={options.length === 2 ? 54 : 36} />
-                    <Text style={styles.optionText}>{collapseWhitespace(option.text)}</Text>
+                    <UserText style={styles.optionText} text={collapseWhitespace(option.text)} />
                     <View style={styles.optionCircle} />
                 </View>
             ))}
@@ -53,7 +54,7 @@ function ChoiceOptions({ options, height }: { options: LabeledPicture[]; height:
     );
 }
 
-export function PictureCard({ card, number, pictureSize }: PictureCardProps): ReactElement {
+export function PictureCard({ card, ordinal, pictureSize }: PictureCardProps): ReactElement {
     const { isCanceled = false, choiceOptions = [], replacedActivity } = card;
     const textStyle = {
         fontSize: card.text.length > 60 ? 10 : 13,
@@ -62,7 +63,7 @@ export function PictureCard({ card, number, pictureSize }: PictureCardProps): Re
     return (
         <View style={styles.card}>
             <View style={[styles.row, styles.header]}>
-                <Text style={styles.number}>{number}</Text>
+                <Text style={styles.ordinal}>{ordinal}</Text>
                 <Text style={styles.caption}>{isCanceled ? 'Not today' : card.caption}</Text>
                 {!isCanceled && <View style={styles.checkBox} />}
             </View>
@@ -73,11 +74,14 @@ export function PictureCard({ card, number, pictureSize }: PictureCardProps): Re
                     <CardPicture picture={card} size={pictureSize} isCrossedOut={isCanceled} />
                 </View>
             )}
-            <Text style={[styles.text, textStyle]}>{collapseWhitespace(card.text)}</Text>
+            <UserText style={{ ...styles.text, ...textStyle }} text={collapseWhitespace(card.text)} />
             {replacedActivity && (
                 <View style={styles.row}>
                     <CardPicture picture={replacedActivity} size={36} isCrossedOut />
-                    <Text style={styles.caption}>Instead of {collapseWhitespace(replacedActivity.text)}</Text>
+                    <UserText
+                        style={styles.caption}
+                        text={`Instead of ${collapseWhitespace(replacedActivity.text)}`}
+                    />
                 </View>
             )}
         </View>
