@@ -1,7 +1,7 @@
 const form = document.querySelector('.editor');
 
 // A form that the server rejected holds unsaved text from the start.
-let hasUnsavedChanges = form.querySelector('[aria-invalid="true"]') !== null;
+let hasUnsavedChanges = form.querySelector('.notice') !== null;
 
 form.addEventListener('input', () => {
     hasUnsavedChanges = true;

@@ -5,7 +5,7 @@
     --surface: #ffffff;
     --surface-muted: #efece4;
     --border: #e3dfd5;
-    --field-border: #868f96;
+    --field-border: #8b9197;
     --foreground: #1e2a33;
     --muted: #56636e;
     --accent: #19669b;
@@ -27,7 +27,7 @@
         --surface: #1f262d;
         --surface-muted: #29323a;
         --border: #333d47;
-        --field-border: #75818c;
+        --field-border: #6b7783;
         --foreground: #eef1f3;
         --muted: #a9b4be;
         --accent: #7dbdeb;

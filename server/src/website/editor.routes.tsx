@@ -6,10 +6,9 @@ import { ApiError } from '../errors.js';
 import { validate } from '../http/validate.js';
 import { approveCreation } from '../modules/creations/approval.service.js';
 import { approveCreationInput } from '../modules/creations/creations.schemas.js';
-import { saveCreation } from '../modules/creations/creations.service.js';
 import { getLibraryCreation } from '../modules/library/library.service.js';
-import { buildSaveRequest, createEditFormValues, hasChanges, readEditBase } from './editForm.js';
-import { createFormState, createRejectedForm, parseForm, readFormValues } from './forms.js';
+import { createEditFormValues } from './editForm.js';
+import { createFormState, parseForm, readFormValues } from './forms.js';
 import { EditCreationPage } from './pages/EditCreationPage.js';
 import { sendPage } from './sendPage.js';
 
@@ -20,34 +19,6 @@ export function createEditorPageRouter(dependencies: Dependencies): Router {
         const creation = await getLibraryCreation(dependencies, response.locals.user, params.id);
         const form = createFormState(createEditFormValues(creation));
         sendPage(response, <EditCreationPage creationId={params.id} base={creation} form={form} />);
-    });
-
-    router.post('/library/:id/edit', validate(idInput), async ({ params, body }, response) => {
-        const values = readFormValues(body);
-        const base = readEditBase(values);
-        try {
-            const edit = buildSaveRequest(base, values);
-            // Saving would return an approved creation to review.
-            if (!hasChanges(base, edit)) {
-                response.redirect(303, `/library/${params.id}`);
-                return;
-            }
-            const { creation, conflictCopy } = await saveCreation(
-                dependencies,
-                response.locals.actor,
-                params.id,
-                edit,
-            );
-            const query = conflictCopy ? `result=conflict&copyId=${conflictCopy.id}` : 'result=saved';
-            response.redirect(303, `/library/${creation.id}?${query}`);
-        } catch (error) {
-            const form = createRejectedForm(values, error);
-            sendPage(
-                response,
-                <EditCreationPage creationId={params.id} base={base} form={form} />,
-                form.status,
-            );
-        }
     });
 
     router.post('/library/:id/approve', validate(idInput), async ({ params, body }, response) => {

@@ -16,6 +16,7 @@ const FORM_ERRORS: Partial<Record<ErrorCode, { field?: string; message: string }
     email_taken: { field: 'email', message: 'This email already has an account. Try signing in.' },
     invalid_reset_code: { field: 'code', message: 'That code is wrong or has expired.' },
     rate_limited: { message: 'Too many attempts. Wait a while, then try again.' },
+    not_found: { message: 'This can’t be saved, because it belongs to another account.' },
     record_deleted: { message: 'This can’t be saved, because its profile was deleted.' },
 };
 

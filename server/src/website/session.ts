@@ -53,6 +53,10 @@ export function createCsrfMiddleware(config: Config): RequestHandler {
     }).doubleCsrfProtection;
 }
 
+export function isCsrfError(error: unknown): boolean {
+    return error instanceof Error && 'code' in error && error.code === 'EBADCSRFTOKEN';
+}
+
 export function requireSignIn(request: Request, response: Response, next: NextFunction): void {
     const user = response.locals.websiteUser;
     if (!user) {

@@ -18,8 +18,9 @@ import { HomePage } from './pages/HomePage.js';
 import { PrivacyPage } from './pages/PrivacyPage.js';
 import { SharePage } from './pages/SharePage.js';
 import { TermsPage } from './pages/TermsPage.js';
+import { createSaveEditRouter, resendExpiredEditForm } from './saveEdit.routes.js';
 import { sendPage } from './sendPage.js';
-import { createCsrfMiddleware, createSessionMiddleware, requireSignIn } from './session.js';
+import { createCsrfMiddleware, createSessionMiddleware, isCsrfError, requireSignIn } from './session.js';
 
 /** The paths that use cookies. Share pages and unknown API routes must not be among them. */
 const SESSION_PATHS = [
@@ -66,8 +67,7 @@ function sendErrorPage(error: unknown, _request: Request, response: Response, ne
         next(error);
         return;
     }
-    const isCsrfError = error instanceof Error && 'code' in error && error.code === 'EBADCSRFTOKEN';
-    const status = isCsrfError ? 403 : convertToApiError(error).status;
+    const status = isCsrfError(error) ? 403 : convertToApiError(error).status;
     if (status >= 500 && error instanceof Error) {
         // The request logger reads this property.
         response.err = error;
@@ -84,8 +84,8 @@ export function createWebsiteRouter(dependencies: Dependencies): Router {
         SESSION_PATHS,
         cookieParser(),
         express.urlencoded({ limit: FORM_BODY_MAX_BYTES }),
-        createCsrfMiddleware(config),
         createSessionMiddleware(dependencies),
+        createCsrfMiddleware(config),
     );
 
     router.get('/', (_request, response) => {
@@ -103,9 +103,11 @@ export function createWebsiteRouter(dependencies: Dependencies): Router {
     });
     router.use(createAuthPageRouter(dependencies), createAccountPageRouter(dependencies));
 
+    router.use(createSaveEditRouter(dependencies));
     router.use('/library', requireSignIn);
     router.use(createLibraryPageRouter(dependencies), createEditorPageRouter(dependencies));
 
+    router.use('/library/:id/edit', resendExpiredEditForm);
     router.use(sendNotFoundPage, sendErrorPage);
     return router;
 }

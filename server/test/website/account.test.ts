@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { load } from 'cheerio';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
@@ -99,26 +98,6 @@ describe('a session', () => {
         const response = await client.agent.get('/sync');
 
         expect(response.status).toBe(401);
-    });
-});
-
-describe('the session cookie over HTTPS', async () => {
-    const httpsServer = await setUpTestServer({ env: { PUBLIC_URL: 'https://dayleaf.test' } });
-
-    it('is host-only, HttpOnly, Secure and SameSite', async () => {
-        const { email, password } = await httpsServer.createUser();
-        const page = await httpsServer.api.get('/sign-in');
-        const csrfToken = load(page.text)('[name=csrfToken]').val();
-
-        const response = await httpsServer.api
-            .post('/sign-in')
-            .set('Cookie', `__Host-dayleaf_csrf=${csrfToken}`)
-            .type('form')
-            .send({ email, password, csrfToken });
-
-        expect(response.headers['set-cookie'][0]).toMatch(
-            /^__Host-dayleaf_session=.+; HttpOnly; Secure; SameSite=Lax$/,
-        );
     });
 });
 

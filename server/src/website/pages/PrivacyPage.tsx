@@ -25,7 +25,10 @@ export function PrivacyPage({ config }: { config: Config }): ReactElement {
                         Your chats, stories, routines and plans, with their pictures, videos and narration,
                         and when each activity was done.
                     </li>
-                    <li>If you clone your voice: the recording, and the time you gave consent.</li>
+                    <li>
+                        If you clone your voice: the time you gave consent. The recording is deleted once the
+                        voice is made. Dictated audio is not stored.
+                    </li>
                     <li>
                         If you subscribe: the store’s purchase reference, plan and dates. Payment details stay
                         with the store.
@@ -55,7 +58,11 @@ export function PrivacyPage({ config }: { config: Config }): ReactElement {
                 </p>
                 <h2>Reports, crashes and cookies</h2>
                 <ul>
-                    <li>When you report a message or a picture, {OPERATOR_NAME} receives your report.</li>
+                    <li>
+                        When you report a message or a picture, {OPERATOR_NAME} gets an email with your
+                        comment and the reported words. The report keeps a copy of those words and the picture
+                        until you delete your account.
+                    </li>
                     <li>
                         The app sends crash and error reports to Google’s Firebase Crashlytics. They hold
                         device details, and no names, email addresses or story text.
@@ -64,14 +71,22 @@ export function PrivacyPage({ config }: { config: Config }): ReactElement {
                         This website sets two cookies: one keeps you signed in, and one protects its forms.
                         Shared links set none.
                     </li>
-                    <li>A hash of your network address is kept briefly to limit repeated attempts.</li>
+                    <li>
+                        Hashes of your network address and email address are kept for up to two days to limit
+                        repeated attempts.
+                    </li>
                 </ul>
                 <h2>Deleting your data</h2>
                 <p>
-                    You can delete a profile, story or routine in the app at any time, or{' '}
-                    <a href="/delete-account">delete your account</a>. Sign-ins and shared links end right
-                    away. Everything else, including a cloned voice at the AI service, is removed within 30
-                    days.
+                    When you delete a profile, story or routine in the app, its words, pictures and narration
+                    are removed right away, except what a plan, a copy or a report still uses. Backups can
+                    hold them for up to 30 days. When you edit something, a replaced picture is removed within
+                    a day once it can’t be restored, and earlier wording after about a month.
+                </p>
+                <p>
+                    You can also <a href="/delete-account">delete your account</a>. Sign-ins and shared links
+                    end right away. Everything else, including a cloned voice at the AI service, is removed
+                    within 30 days.
                 </p>
                 <h2>Contact</h2>
                 <p>
