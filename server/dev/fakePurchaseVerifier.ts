@@ -9,8 +9,8 @@ import {
 const tokenPartsSchema = z.tuple([z.literal('fake'), z.enum(['standard', 'voice']), z.guid(), z.guid()]);
 
 /**
- * Accepts tokens of the form `fake:<tier>:<userId>:<uuid>`. Each verification reports a period that starts
- * now, so a `google_play` purchase, which the server verifies again daily, never expires.
+ * Accepts tokens of the form `fake:<tier>:<userId>:<uuid>`. A user has one subscription, and each purchase
+ * sets its tier for a month from now.
  */
 export function createFakePurchaseVerifier(): PurchaseVerifier {
     return {
@@ -28,7 +28,7 @@ export function createFakePurchaseVerifier(): PurchaseVerifier {
             const now = new Date();
             return Promise.resolve({
                 billingStore,
-                storePurchaseId: purchaseToken,
+                storePurchaseId: `fake:${userId}`,
                 userId,
                 tier,
                 periodStartedAt: now,
