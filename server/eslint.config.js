@@ -57,7 +57,7 @@ export default defineConfig(
         }),
     },
     {
-        files: ['test/**', '**/*.js'],
+        files: ['test/**', 'benchmarks/**', '**/*.js'],
         extends: [tseslint.configs.disableTypeChecked],
         rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
     },

@@ -18,6 +18,7 @@ function createWebServers(serverEnv: Record<string, string>): PlaywrightTestConf
                 ...serverEnv,
             },
             url: `${API_URL}/health`,
+            timeout: 180_000,
             gracefulShutdown: { signal: 'SIGTERM', timeout: 40_000 },
         },
         {

@@ -6,11 +6,12 @@ import { join } from 'node:path';
 
 import { dropDatabase, getDatabaseUrl } from './databases.js';
 
-// Runs the dev entry on a database and a media directory that are removed when it stops.
+// Runs `entryFile` on a database and a media directory that are removed when it stops.
+const entryFile = process.env.E2E_SERVER_ENTRY ?? 'dev/main.ts';
 const databaseName = `dayleaf_e2e_${process.pid}`;
 const mediaDirectory = await mkdtemp(join(tmpdir(), 'dayleaf-e2e-'));
 
-const server = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+const server = spawn(process.execPath, ['--import', 'tsx', entryFile], {
     stdio: 'inherit',
     env: {
         ...process.env,

@@ -20,7 +20,7 @@ export interface MediaFile {
  * Opens its own transaction, so call it before `runAccountWrite`.
  */
 export async function storeMedia(
-    { db, mediaStorage }: Dependencies,
+    { db, mediaStorage }: Pick<Dependencies, 'db' | 'mediaStorage'>,
     ownerId: string,
     { kind, bytes, contentType, thumbnailBytes, durationSeconds }: ProcessedMedia,
     { key = randomUUID(), requiredTier }: Partial<Pick<MediaRow, 'key' | 'requiredTier'>> = {},

@@ -20,6 +20,10 @@ export interface NarrationTarget {
     cachedAudioKey: string | undefined;
 }
 
+export function getNarrationFingerprint(voiceId: string, spokenText: string): string {
+    return hashText(`${voiceId} ${spokenText}`);
+}
+
 /** Skips a cloned voice below the voice tier, so that the standard tier still has narration. */
 function resolveVoiceId(creationVoiceId: string | null, profile: ProfileRow, user: UserRow): string {
     const voiceId = [creationVoiceId, profile.defaultVoiceId, user.defaultVoiceId]
@@ -55,7 +59,7 @@ export async function listNarrationTargets(
             user,
         );
         const spokenText = applyNamePronunciation(page.text, profile);
-        const fingerprint = hashText(`${voiceId} ${spokenText}`);
+        const fingerprint = getNarrationFingerprint(voiceId, spokenText);
         return { pageId: page.id, audioKey: page.audioKey, isApproved, spokenText, voiceId, fingerprint };
     });
 
