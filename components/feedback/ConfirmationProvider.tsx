@@ -63,28 +63,25 @@ export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProp
                     aria-label={request.title}
                     aria-labelledby={undefined}
                     className="w-full max-w-sm self-center"
+                    style={{ maxHeight: height * 0.85 }}
                 >
-                    <ScrollView
-                        style={{ maxHeight: height * 0.75 }}
-                        contentContainerClassName="gap-2"
-                        alwaysBounceVertical={false}
-                    >
+                    <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
                         <Text variant="title">{request.title}</Text>
                         <Dialog.Description>{request.message}</Dialog.Description>
-                        <View className="gap-1 pt-3">
-                            <Button
-                                variant={request.isDestructive ? 'danger' : 'primary'}
-                                label={request.confirmLabel}
-                                onPress={() => onAnswer(true)}
-                            />
-                            <Button
-                                variant="ghost"
-                                size="small"
-                                label={request.cancelLabel ?? t('common.cancel')}
-                                onPress={() => onAnswer(false)}
-                            />
-                        </View>
                     </ScrollView>
+                    <View className="gap-1 pt-5">
+                        <Button
+                            variant={request.isDestructive ? 'danger' : 'primary'}
+                            label={request.confirmLabel}
+                            onPress={() => onAnswer(true)}
+                        />
+                        <Button
+                            variant="ghost"
+                            size="small"
+                            label={request.cancelLabel ?? t('common.cancel')}
+                            onPress={() => onAnswer(false)}
+                        />
+                    </View>
                 </Dialog.Content>
             </Dialog.Portal>
         </Dialog>
