@@ -29,6 +29,7 @@ export function CreationCard({
 }: CreationCardProps): ReactElement {
     const { t } = useTranslation();
     const { type, status, pages } = creation;
+    const isConflictCopy = creation.conflictSourceId !== null;
     const appearance = TYPE_APPEARANCES[type];
     const typeLabel = t(`creations.type.${type}`);
     const lengthLabel = t(`creations.length.${type}`, { count: pages.length });
@@ -54,9 +55,12 @@ export function CreationCard({
                 </Text>
             </View>
             <View className="absolute inset-x-2 top-2 gap-1">
-                {creation.conflictSourceId && <Badge tone="story" label={t('creations.conflictCopy')} />}
                 {status !== 'approved' && (
-                    <Badge tone={STATUS_TONES[status]} label={t(`creations.status.${status}`)} />
+                    <Badge
+                        numberOfLines={2}
+                        tone={isConflictCopy ? 'story' : STATUS_TONES[status]}
+                        label={t(isConflictCopy ? 'creations.conflictCopy' : `creations.status.${status}`)}
+                    />
                 )}
                 {extraBadge}
             </View>

@@ -41,7 +41,9 @@ export function ActionsHeader({ creation }: { creation: Creation }): ReactElemen
                 className="size-18 rounded-2xl"
             />
             <View className="flex-1">
-                <Text variant="title">{title}</Text>
+                <Text variant="title" numberOfLines={3}>
+                    {title}
+                </Text>
                 <View className="flex-row items-center gap-1.5">
                     {status === 'approved' && !isSaved ? (
                         <Icon icon={CloudDownload} color="muted" size={16} />
