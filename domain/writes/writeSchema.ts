@@ -70,6 +70,7 @@ const creationBody: BodySchema<'SaveCreationRequest'> = z.object({
 const approvalBody: BodySchema<'ApproveCreationRequest'> = z.object({
     editId: z.string(),
     imageKeys: z.array(z.string().nullable()),
+    videoKeys: z.array(z.string().nullable()).optional(),
 });
 
 const duplicateBody: BodySchema<'DuplicateCreationRequest'> = z.object({ id: z.string() });

@@ -87,7 +87,11 @@ export function createCreationActions({ enqueueWrite }: WriteQueue, stores: Stor
         },
         async approveCreation(creationId) {
             const { editId, pages } = getCreation(creationId);
-            const body = { editId, imageKeys: pages.map((page) => page.imageKey) };
+            const body = {
+                editId,
+                imageKeys: pages.map((page) => page.imageKey),
+                videoKeys: pages.map((page) => page.videoKey),
+            };
             await enqueueWrite({ type: 'approveCreation', creationId, body });
         },
         async duplicateCreation(creationId) {

@@ -12,6 +12,10 @@ import { createFormState, parseForm, readFormValues } from './forms.js';
 import { EditCreationPage } from './pages/EditCreationPage.js';
 import { sendPage } from './sendPage.js';
 
+function parseKeyList(commaSeparatedKeys: string): (string | null)[] {
+    return commaSeparatedKeys.split(',').map((key) => key || null);
+}
+
 export function createEditorPageRouter(dependencies: Dependencies): Router {
     const router = Router();
 
@@ -22,10 +26,11 @@ export function createEditorPageRouter(dependencies: Dependencies): Router {
     });
 
     router.post('/library/:id/approve', validate(idInput), async ({ params, body }, response) => {
-        const { editId, imageKeys = '' } = readFormValues(body);
+        const { editId, imageKeys = '', videoKeys = '' } = readFormValues(body);
         const approval = parseForm(approveCreationInput.body, {
             editId,
-            imageKeys: imageKeys.split(',').map((key) => key || null),
+            imageKeys: parseKeyList(imageKeys),
+            videoKeys: parseKeyList(videoKeys),
         });
         try {
             await approveCreation(dependencies, response.locals.actor, params.id, approval);

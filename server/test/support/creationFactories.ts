@@ -17,11 +17,14 @@ export async function findCreation(user: TestUser, creationId: string) {
 
 /** Waits until the creation has no pending reply and no outstanding image. */
 export function waitForCreation(user: TestUser, creationId: string): Promise<Creation> {
+    let cursor: string | undefined;
     return waitUntil(async () => {
-        const creation = await findCreation(user, creationId);
-        const isBusy =
+        const changes = await user.sync(cursor);
+        cursor = changes.cursor;
+        const creation = changes.creations.find(({ id }) => id === creationId);
+        const hasPendingJob =
             creation?.replyState === 'pending' || creation?.pages.some((page) => page.isImageQueued);
-        return !isBusy && creation;
+        return !hasPendingJob && creation;
     });
 }
 
@@ -120,9 +123,11 @@ export async function regenerateFirstImage(user: TestUser, creation: Creation) {
 }
 
 export function requestApproval(user: TestUser, { id, editId, pages }: Creation) {
-    return user.api
-        .post(`/creations/${id}/approve`)
-        .send({ editId, imageKeys: pages.map((page) => page.imageKey) });
+    return user.api.post(`/creations/${id}/approve`).send({
+        editId,
+        imageKeys: pages.map((page) => page.imageKey),
+        videoKeys: pages.map((page) => page.videoKey),
+    });
 }
 
 export async function createApprovedCreation(user: TestUser, options?: DraftOptions): Promise<Creation> {

@@ -8,7 +8,7 @@ import { getOwnedCreation, listPages, updateCreation } from './creationRows.js';
 import { loadCreation } from './creations.records.js';
 import type { ApproveCreationRequest, ApprovedPage, Creation } from './creations.schemas.js';
 
-/** Approves only what the creator saw, so the supported person never gets an unreviewed text or picture. */
+/** Approves only what the creator saw, so the supported person never gets unreviewed content. */
 export async function approveCreation(
     { db }: Dependencies,
     actor: Actor,
@@ -25,6 +25,10 @@ export async function approveCreation(
         const imageKeys = approvedPages.map((page) => page.imageKey);
         if (!isDeepStrictEqual(request.imageKeys, imageKeys)) {
             throw new ApiError('stale_edit', 'imageKeys are not the current images of the creation.');
+        }
+        const videoKeys = approvedPages.map((page) => page.videoKey);
+        if (request.videoKeys && !isDeepStrictEqual(request.videoKeys, videoKeys)) {
+            throw new ApiError('stale_edit', 'videoKeys are not the current videos of the creation.');
         }
 
         await updateCreation(write, creationId, {

@@ -152,6 +152,11 @@ export const approveCreationInput = {
                 .array(idSchema.nullable())
                 .max(limits.routineStepMaxCount)
                 .describe('The `imageKey` of each page as the creator saw it, in page order.'),
+            videoKeys: z
+                .array(idSchema.nullable())
+                .max(limits.routineStepMaxCount)
+                .optional()
+                .describe('The same for `videoKey`.'),
         })
         .meta({ id: 'ApproveCreationRequest' }),
 };

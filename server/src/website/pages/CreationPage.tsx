@@ -68,6 +68,11 @@ function CreationActions({ creation }: { creation: Creation }): ReactElement {
                         name="imageKeys"
                         value={creation.pages.map((page) => page.imageKey).join(',')}
                     />
+                    <input
+                        type="hidden"
+                        name="videoKeys"
+                        value={creation.pages.map((page) => page.videoKey).join(',')}
+                    />
                     <button className="button">
                         <Check size={20} />
                         Approve
