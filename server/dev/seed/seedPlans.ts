@@ -23,14 +23,16 @@ const COMPLETED_TODAY_COUNT = 2;
 const ACTIVITY_DURATION_MINUTES = 12;
 
 /** The idempotency key keeps a later run from repeating a change that a developer has undone. */
-async function putOnce(client: ApiClient, path: string, body: object): Promise<void> {
+async function sendIdempotentPut(client: ApiClient, path: string, body: object): Promise<void> {
     await client.sendRequest('PUT', path, body, client.deriveId(path));
 }
 
 async function completeActivities(client: ApiClient, date: string, activities: Activity[]): Promise<void> {
     for (const { id, time } of activities) {
         const plannedEnd = addMinutes(parseISO(`${date}T${time ?? '18:30'}`), ACTIVITY_DURATION_MINUTES);
-        await putOnce(client, `/activities/${id}/completion`, { completedAt: min([plannedEnd, new Date()]) });
+        await sendIdempotentPut(client, `/activities/${id}/completion`, {
+            completedAt: min([plannedEnd, new Date()]),
+        });
     }
 }
 
@@ -43,12 +45,17 @@ async function applyChangesOfPlan(
     for (const { id, title, imageKey } of day.activities) {
         const demo = plan.find((activity) => activity.title === title);
         if (demo?.isCanceledToday) {
-            await putOnce(context.client, `/activities/${id}`, { profileId, date, title, isCanceled: true });
+            await sendIdempotentPut(context.client, `/activities/${id}`, {
+                profileId,
+                date,
+                title,
+                isCanceled: true,
+            });
         }
         if (demo?.replacementToday) {
             const content = await buildActivityContent(context, demo.replacementToday, []);
             const body = { ...content, profileId, date, replacedActivity: { title, imageKey } };
-            await putOnce(context.client, `/activities/${id}`, body);
+            await sendIdempotentPut(context.client, `/activities/${id}`, body);
         }
     }
 }

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
 
-import type { Database } from '../db/database.js';
+import type { Database, QueryExecutor } from '../db/database.js';
 import { workerHeartbeats } from '../db/schema/index.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -17,7 +17,7 @@ export async function sendHeartbeats(
     while (!signal.aborted) {
         try {
             await recordHeartbeat(db, poolId);
-            await unlockAbandonedJobs(db);
+            await unlockOrphanedJobs(db);
         } catch (error) {
             logger.warn({ err: error, poolId }, 'A worker heartbeat failed');
         }
@@ -33,8 +33,8 @@ async function recordHeartbeat(db: Database, poolId: string): Promise<void> {
 }
 
 /** graphile-worker itself keeps the jobs of a killed process locked for four hours. */
-export async function unlockAbandonedJobs(db: Database): Promise<void> {
-    await db.execute(sql`
+export async function unlockOrphanedJobs(executor: QueryExecutor): Promise<void> {
+    await executor.execute(sql`
         with expired as (
             delete from ${workerHeartbeats}
             where last_seen_at < now() - ${HEARTBEAT_TIMEOUT}::interval

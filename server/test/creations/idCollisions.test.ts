@@ -9,21 +9,36 @@ import { buildVoiceRequest, createClonedVoice } from '../voices/voiceFactories.j
 const server = await setUpTestServer();
 
 const otherUser = await server.createUser({ tier: 'voice' });
-const other = await createApprovedCreation(otherUser);
+const otherCreation = await createApprovedCreation(otherUser);
 const otherVoiceId = await createClonedVoice(server, otherUser);
-const otherReport = { id: randomUUID(), creationId: other.id, pageId: other.pages[0].id, reason: 'other' };
+const otherReport = {
+    id: randomUUID(),
+    creationId: otherCreation.id,
+    pageId: otherCreation.pages[0].id,
+    reason: 'other',
+};
 await otherUser.api.post('/reports').send(otherReport).expect(202);
 
 const user = await server.createUser({ tier: 'voice' });
-const own = await createApprovedCreation(user);
+const ownCreation = await createApprovedCreation(user);
 
 it.each([
-    ['creation', 'post', '/chat', buildChatMessage(own.profileId, { creationId: other.id })],
-    ['message', 'post', '/chat', buildChatMessage(own.profileId, { messageId: other.messages[0].id })],
-    ['page', 'put', `/creations/${own.id}`, buildEdit(own, { pages: other.pages })],
-    ['duplicate', 'post', `/creations/${own.id}/duplicate`, { id: other.id }],
+    ['creation', 'post', '/chat', buildChatMessage(ownCreation.profileId, { creationId: otherCreation.id })],
+    [
+        'message',
+        'post',
+        '/chat',
+        buildChatMessage(ownCreation.profileId, { messageId: otherCreation.messages[0].id }),
+    ],
+    ['page', 'put', `/creations/${ownCreation.id}`, buildEdit(ownCreation, { pages: otherCreation.pages })],
+    ['duplicate', 'post', `/creations/${ownCreation.id}/duplicate`, { id: otherCreation.id }],
     ['voice', 'post', '/voices', { ...(await buildVoiceRequest(user)), id: otherVoiceId }],
-    ['report', 'post', '/reports', { ...otherReport, creationId: own.id, pageId: own.pages[0].id }],
+    [
+        'report',
+        'post',
+        '/reports',
+        { ...otherReport, creationId: ownCreation.id, pageId: ownCreation.pages[0].id },
+    ],
 ] as const)(
     'rejects a new %s whose id belongs to another account',
     async (_recordName, method, path, body) => {

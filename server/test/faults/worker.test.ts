@@ -2,8 +2,9 @@ import { EventEmitter, once } from 'node:events';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { runTransaction } from '../../src/db/database.js';
 import { workerHeartbeats } from '../../src/db/schema/index.js';
-import { unlockAbandonedJobs } from '../../src/jobs/heartbeat.js';
+import { unlockOrphanedJobs } from '../../src/jobs/heartbeat.js';
 import { terminateConnections } from '../support/databases.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -29,8 +30,11 @@ describe('the worker', () => {
         await requestPasswordReset(email);
         await waitUntil(() => sendMail.mock.calls.length === 1);
 
-        await server.db.update(workerHeartbeats).set({ lastSeenAt: new Date(0) });
-        await unlockAbandonedJobs(server.db);
+        // One transaction, so that the live pool cannot renew its heartbeat in between.
+        await runTransaction(server.db, async (tx) => {
+            await tx.update(workerHeartbeats).set({ lastSeenAt: new Date(0) });
+            await unlockOrphanedJobs(tx);
+        });
         await server.waitForJobs();
 
         expect(countSentMail(email)).toBe(1);
@@ -41,8 +45,7 @@ describe('the worker', () => {
 
         await terminateConnections(server.env.DATABASE_URL);
         await requestPasswordReset(email);
-        await server.waitForJobs();
 
-        expect(countSentMail(email)).toBe(1);
+        expect(await waitUntil(() => countSentMail(email))).toBe(1);
     });
 });

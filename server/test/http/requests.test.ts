@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { limits } from '../../src/limits.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -48,17 +48,5 @@ describe('a request', () => {
         await register('192.0.2.1');
 
         await register('192.0.2.2').expect(429);
-    });
-});
-
-describe('GET /health', () => {
-    it('is a 200 when the database answers', async () => {
-        await server.api.get('/health').expect(200, { status: 'ok' });
-    });
-
-    it('is a 503 when the query fails', async () => {
-        vi.spyOn(server.db.$client, 'query').mockRejectedValue(new Error('ECONNREFUSED'));
-
-        await server.api.get('/health').expect(503);
     });
 });

@@ -48,9 +48,9 @@ describe('POST /creations/:id/generate', () => {
     });
 
     it("prioritizes each job by its owner's count of outstanding images", async () => {
-        const [busyUser, otherUser] = [await server.createUser(), await server.createUser()];
+        const [firstUser, secondUser] = [await server.createUser(), await server.createUser()];
         const requests = await Promise.all(
-            [busyUser, busyUser, otherUser].map(async (user) => ({
+            [firstUser, firstUser, secondUser].map(async (user) => ({
                 user,
                 draft: await createDraftCreation(user),
             })),
@@ -83,7 +83,7 @@ describe('POST /creations/:id/generate', () => {
         expect(pages[0]).toMatchObject({ imageState: 'done', previousImageKey: null });
     });
 
-    it('leaves generating when the pages with outstanding images are deleted', async () => {
+    it('sets ready_for_review when the pages with outstanding images are deleted', async () => {
         const user = await server.createUser();
         const draft = await createDraftCreation(user);
         pauseAiCalls(server, 'generateImage');

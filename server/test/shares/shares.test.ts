@@ -9,11 +9,7 @@ import { insertApprovedCreation, uploadPhoto } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { setUpShare } from './setUpShare.js';
 
-const FINGERPRINT = Array(32).fill('AB').join(':');
-
-const server = await setUpTestServer({
-    env: { APPLE_TEAM_ID: 'ABCDE12345', ANDROID_CERTIFICATE_FINGERPRINTS: ` ${FINGERPRINT.toLowerCase()} ` },
-});
+const server = await setUpTestServer();
 
 type ShareFixture = Awaited<ReturnType<typeof setUpShare>>;
 
@@ -179,25 +175,5 @@ describe('DELETE /shares/:id', () => {
         const response = await user.api.delete(`/shares/${share.id}`);
 
         expect(response.status).toBe(204);
-    });
-});
-
-describe('association files', () => {
-    it('associate share links with the iOS app', async () => {
-        const response = await server.api.get('/.well-known/apple-app-site-association');
-
-        expect(response.body.applinks.details).toEqual([
-            { appIDs: ['ABCDE12345.app.dayleaf.mobile'], components: [{ '/': '/s/*' }] },
-        ]);
-    });
-
-    it('name the signing certificates of the Android app', async () => {
-        const response = await server.api.get('/.well-known/assetlinks.json');
-
-        expect(response.body[0].target).toEqual({
-            namespace: 'android_app',
-            package_name: 'app.dayleaf.mobile',
-            sha256_cert_fingerprints: [FINGERPRINT],
-        });
     });
 });

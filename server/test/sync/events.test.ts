@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { runAccountWrite } from '../../src/db/accountWrite.js';
 import { signAccessToken, verifyToken } from '../../src/modules/auth/tokens.js';
@@ -65,7 +65,10 @@ describe('GET /events', () => {
         const { tokenKey } = server.dependencies;
         const claims = await verifyToken(tokenKey, 'access', (await server.createUser()).accessToken);
 
-        const stream = await openEventStream(server.url, await signAccessToken(tokenKey, claims, 2));
+        // The frozen date keeps the token valid until the stream has opened. Timers still run.
+        vi.setSystemTime(new Date());
+        onTestFinished(() => void vi.useRealTimers());
+        const stream = await openEventStream(server.url, await signAccessToken(tokenKey, claims, 1));
         await stream.waitForEnd();
 
         expect(stream.getEvents()).toEqual([{ name: 'heartbeat', data: {} }]);

@@ -38,7 +38,9 @@ export async function verifyGooglePlayPurchase(
     if (subscription.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
         throw new PurchaseVerificationError('pending', 'The subscription is awaiting its first payment.');
     }
-    const [lineItem] = subscription.lineItems.toSorted((a, b) => compareDesc(a.expiryTime, b.expiryTime));
+    const [lineItem] = subscription.lineItems.toSorted((first, second) =>
+        compareDesc(first.expiryTime, second.expiryTime),
+    );
     if (!lineItem || !subscription.startTime) {
         throw new PurchaseVerificationError('invalid', 'The subscription was never granted.');
     }

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and } from 'drizzle-orm';
 import { type Actor, runAccountWrite } from '../../db/accountWrite.js';
 import { type PageRow } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';

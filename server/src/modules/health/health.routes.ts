@@ -9,7 +9,7 @@ export function createHealthRouter({ db }: Dependencies): Router {
         try {
             await db.execute(sql`select 1`);
         } catch {
-            throw new ApiError('service_unavailable', 'The database does not answer.');
+            throw new ApiError('service_unavailable', 'The database is unreachable.');
         }
         response.json({ status: 'ok' });
     });

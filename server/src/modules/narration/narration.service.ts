@@ -7,7 +7,7 @@ import { listNarrationTargets } from './narrationTargets.js';
 const EDIT_PRIORITY = 1;
 export const BACKFILL_PRIORITY = 2;
 
-// With exponential backoff, this outlasts an outage of about a day.
+// With exponential backoff, the attempts span about a day.
 const MAX_ATTEMPTS = 14;
 
 /** Enqueues one job per text of the creation whose audio is missing or outdated. */
