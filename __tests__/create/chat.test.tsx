@@ -208,6 +208,7 @@ describe('an outline', () => {
         acceptPurchases(app.server, 'standard');
         await pressButton('Generate');
 
+        await screen.findByRole('button', { name: 'Subscribe to Standard', disabled: false });
         await pressButton('Subscribe to Standard');
         await pressButton('Continue');
 

@@ -41,7 +41,7 @@ export const PageCard = memo(function PageCard({
             <View className="flex-row items-start gap-3">
                 <PagePicture page={page} pageLabel={pageLabel} isDraft={isDraft} openSheet={openSheet} />
                 <View className="flex-1 gap-0.5">
-                    <View className="-mt-3 -mr-3 -mb-3.5 flex-row items-center">
+                    <View className="z-10 -mt-3 -mr-3 -mb-3.5 flex-row items-center">
                         <Text variant="caption" className="flex-1">
                             {pageLabel}
                         </Text>
