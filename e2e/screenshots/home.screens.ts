@@ -1,8 +1,8 @@
 import demoAccounts from '@/dev/demoAccounts.json';
 
+import { captureMainScreen, captureScreen } from './captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
-import { captureMainScreen, captureScreen } from './captureScreen';
 
 test('captures Home and the shell', async ({ page }) => {
     await signIn(page, demoAccounts.voice);
