@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackScreenOptions } from '@/components/shell/useStackScreenOptions';
-import { useIsPlayerModeActive, useReturnFromPlayerMode } from '@/hooks/usePlayerMode';
-import { useReminderDelivery } from '@/hooks/useReminders';
-import { useSession } from '@/hooks/useSession';
-import { useUser } from '@/hooks/useUser';
+import { useReminderDelivery } from '@/hooks/account/useReminders';
+import { useSession } from '@/hooks/account/useSession';
+import { useUser } from '@/hooks/account/useUser';
+import { useIsPlayerModeActive, useReturnFromPlayerMode } from '@/hooks/player/usePlayerMode';
 import { InterfaceProvider } from '@/providers/InterfaceProvider';
 
 export default function RootLayout(): ReactElement {

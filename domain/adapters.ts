@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
-import type { Entitlement, Offer, PaidTier, PurchaseResult } from '@/domain/billing';
-import type { PlanDayRef } from '@/domain/planDays';
-import type { Reminder } from '@/domain/reminders';
+import type { Entitlement, Offer, PaidTier, PurchaseResult } from '@/domain/account/billing';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import type { Reminder } from '@/domain/plan/reminders';
 
 /** Encrypted storage for one value: the serialized session tokens. */
 export interface TokenStorage {

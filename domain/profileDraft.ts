@@ -1,7 +1,7 @@
 import { differenceBy, differenceWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import type { PhotoSelection } from '@/domain/photoSelection';
+import type { PhotoSelection } from '@/domain/media/photoSelection';
 import type { Profile, WorldItem } from '@/domain/records';
 
 export interface WorldItemDraft extends Pick<WorldItem, 'id' | 'kind' | 'label'> {

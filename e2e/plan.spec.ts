@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { nextMonday } from 'date-fns/nextMonday';
 
-import { listDates } from '@/domain/planDates';
-import { toPlanDate } from '@/domain/planDays';
+import { listDates } from '@/domain/plan/planDates';
+import { toPlanDate } from '@/domain/plan/planDays';
 
 import { expect, getButton, signIn, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { TimePickerProps } from '@/domain/adapters';
-import { parseClockTime, toClockTime } from '@/domain/clockTime';
+import { parseClockTime, toClockTime } from '@/domain/plan/clockTime';
 
 function InlineTimePicker({ time, onChange }: TimePickerProps): ReactElement {
     return (

@@ -1,5 +1,5 @@
+import { isHigherTier, type Entitlement, type PaidTier, type PurchaseResult } from '@/domain/account/billing';
 import type { Billing } from '@/domain/adapters';
-import { isHigherTier, type Entitlement, type PaidTier, type PurchaseResult } from '@/domain/billing';
 import { AppError } from '@/domain/errors';
 import type { StoreBillingModule, StorePurchase } from '@/modules/store-billing';
 

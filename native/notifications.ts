@@ -16,7 +16,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { Notifications } from '@/domain/adapters';
-import type { Reminder } from '@/domain/reminders';
+import type { Reminder } from '@/domain/plan/reminders';
 import { i18n } from '@/locales/i18n';
 
 const CHANNEL_ID = 'reminders';

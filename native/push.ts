@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import EventSource from 'react-native-sse';
 
 import type { Push, PushEvent, PushRegistration, Unsubscribe } from '@/domain/adapters';
-import { getBackoffDelay } from '@/domain/backoff';
+import { getBackoffDelay } from '@/domain/sync/backoff';
 
 const EVENT_TYPES = ['creation.updated', 'voice.ready', 'account.updated'] as const;
 

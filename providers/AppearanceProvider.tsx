@@ -5,7 +5,7 @@ import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement }
 import { Uniwind, useUniwind } from 'uniwind';
 
 import { useThemeColor } from '@/components/ui/theme';
-import { useAppearance } from '@/hooks/useAppearance';
+import { useAppearance } from '@/hooks/account/useAppearance';
 
 const FONTS: Theme['fonts'] = {
     regular: { fontFamily: 'Lexend_400Regular', fontWeight: 'normal' },

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/feedback/ToastHost';
-import { useIsPlayerModeActive } from '@/hooks/usePlayerMode';
+import { useIsPlayerModeActive } from '@/hooks/player/usePlayerMode';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { OverlayProvider } from './OverlayProvider';

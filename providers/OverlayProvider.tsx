@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmationProvider } from '@/components/feedback/ConfirmationProvider';
-import { OverlayCountContext } from '@/hooks/useOverlayRegistration';
+import { OverlayCountContext } from '@/hooks/ui/useOverlayRegistration';
 
 /** Renders sheets above `children`, and dialogs above sheets. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {

@@ -2,8 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { noop } from 'es-toolkit/function';
 
+import {
+    isHigherTier,
+    isPurchaseUnrecorded,
+    type Entitlement,
+    type PaidTier,
+} from '@/domain/account/billing';
 import type { Billing, Unsubscribe } from '@/domain/adapters';
-import { isHigherTier, isPurchaseUnrecorded, type Entitlement, type PaidTier } from '@/domain/billing';
 import { isServerUnreachable } from '@/domain/errors';
 import type { ApiSchemas, User } from '@/domain/records';
 import { coalesceRuns } from '@/services/coalesceRuns';

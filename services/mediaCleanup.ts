@@ -1,4 +1,4 @@
-import { getMediaKey, getPageMediaKeys, getReferencedMediaKeys } from '@/domain/mediaKeys';
+import { getMediaKey, getPageMediaKeys, getReferencedMediaKeys } from '@/domain/media/mediaKeys';
 import type { MediaService } from '@/services/mediaService';
 import type { Stores } from '@/stores/createStores';
 

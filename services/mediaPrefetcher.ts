@@ -1,8 +1,8 @@
 import type { AccountData } from '@/domain/accountData';
-import { getBackoffDelay } from '@/domain/backoff';
 import { getErrorCode, isServerUnreachable } from '@/domain/errors';
-import { getPrefetchKeys, type MediaRef } from '@/domain/mediaKeys';
-import { isMediaSaved } from '@/domain/savedContent';
+import { getPrefetchKeys, type MediaRef } from '@/domain/media/mediaKeys';
+import { isMediaSaved } from '@/domain/media/savedContent';
+import { getBackoffDelay } from '@/domain/sync/backoff';
 import { coalesceRuns } from '@/services/coalesceRuns';
 import type { MediaService } from '@/services/mediaService';
 import type { Stores } from '@/stores/createStores';

@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { MediaFileStorage, Unsubscribe } from '@/domain/adapters';
 import { AppError, getErrorCode } from '@/domain/errors';
-import { getBaseName, type MediaRef } from '@/domain/mediaKeys';
-import { isMediaSaved } from '@/domain/savedContent';
+import { getBaseName, type MediaRef } from '@/domain/media/mediaKeys';
+import { isMediaSaved } from '@/domain/media/savedContent';
 import type { FileTransfer } from '@/services/fileTransfer';
 import type { SessionService } from '@/services/sessionService';
 import type { WriteQueue } from '@/services/writeQueue';

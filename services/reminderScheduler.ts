@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { Adapters, Unsubscribe } from '@/domain/adapters';
-import { listReminders, type Reminder } from '@/domain/reminders';
+import { listReminders, type Reminder } from '@/domain/plan/reminders';
 import { coalesceRuns } from '@/services/coalesceRuns';
 import type { Stores } from '@/stores/createStores';
 import { reminderStore } from '@/stores/reminderStore';

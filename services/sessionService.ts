@@ -2,8 +2,8 @@ import { limitAsync } from 'es-toolkit/promise';
 
 import type { Adapters } from '@/domain/adapters';
 import type { ApiSchemas } from '@/domain/records';
-import { EMPTY_REPLICA } from '@/domain/replica';
-import { ACCOUNT_KEY_PREFIX, encodeStoredValue } from '@/domain/storedValues';
+import { EMPTY_REPLICA } from '@/domain/sync/replica';
+import { ACCOUNT_KEY_PREFIX, encodeStoredValue } from '@/domain/sync/storedValues';
 import type { Stores } from '@/stores/createStores';
 import { encodeReplicaChanges } from '@/stores/replicaStorage';
 import { OWNER_KEY } from '@/stores/sessionStore';

@@ -2,7 +2,7 @@ import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 
 import type { Adapters, Unsubscribe } from '@/domain/adapters';
 import { getErrorCode } from '@/domain/errors';
-import { hasPendingJob } from '@/domain/replica';
+import { hasPendingJob } from '@/domain/sync/replica';
 import type { ApiClient } from '@/services/apiClient';
 import { coalesceRuns } from '@/services/coalesceRuns';
 import type { SessionService } from '@/services/sessionService';

@@ -2,9 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import type { KeyValueStorage } from '@/domain/adapters';
+import { getFallbackContents } from '@/domain/media/savedContent';
 import type { SyncResponse } from '@/domain/records';
-import { applySyncPage, type Replica } from '@/domain/replica';
-import { getFallbackContents } from '@/domain/savedContent';
+import { applySyncPage, type Replica } from '@/domain/sync/replica';
 import type { Stores } from '@/stores/createStores';
 import { encodeReplicaChanges } from '@/stores/replicaStorage';
 import { encodeWriteRemovals } from '@/stores/writeQueueStorage';

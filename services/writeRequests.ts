@@ -1,4 +1,4 @@
-import type { PlanDayRef } from '@/domain/planDays';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { ApiSchemas } from '@/domain/records';
 import type { Write } from '@/domain/writes/writeSchema';
 

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
-import { getBackoffDelay } from '@/domain/backoff';
 import { AppError, getErrorCode } from '@/domain/errors';
+import { getBackoffDelay } from '@/domain/sync/backoff';
 import type { QueuedWrite } from '@/domain/writes/queuedWrite';
 import { getSendableWrites } from '@/domain/writes/writeOrder';
 import { getFailureOutcome } from '@/domain/writes/writeOutcome';

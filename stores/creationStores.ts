@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { unsavedTextSchema, type UnsavedText } from '@/domain/unsavedText';
+import { unsavedTextSchema, type UnsavedText } from '@/domain/creations/unsavedText';
 import type { PersistedStoreDefinition } from '@/stores/persistedStores';
 
 /** The chat that the Create tab shows for each profile. */

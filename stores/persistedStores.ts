@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters, StoredEntries } from '@/domain/adapters';
-import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/storedValues';
+import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/sync/storedValues';
 
 const KEY_PREFIXES = { account: `${ACCOUNT_KEY_PREFIX}stores/`, device: 'device/stores/' };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { progressSchema, type ProgressState } from '@/domain/playerProgress';
+import { progressSchema, type ProgressState } from '@/domain/player/playerProgress';
 import type { PersistedStoreDefinition } from '@/stores/persistedStores';
 
 const targetSchema = z.discriminatedUnion('kind', [

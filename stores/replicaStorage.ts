@@ -12,8 +12,8 @@ import {
     voiceSchema,
     worldItemSchema,
 } from '@/domain/recordSchemas';
-import type { Replica } from '@/domain/replica';
-import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/storedValues';
+import type { Replica } from '@/domain/sync/replica';
+import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/sync/storedValues';
 
 const REPLICA_KEY_PREFIX = `${ACCOUNT_KEY_PREFIX}replica/`;
 const CURSOR_KEY = `${REPLICA_KEY_PREFIX}cursor`;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StoredEntries } from '@/domain/adapters';
-import { ACCOUNT_KEY_PREFIX, decodeStoredValue } from '@/domain/storedValues';
+import { ACCOUNT_KEY_PREFIX, decodeStoredValue } from '@/domain/sync/storedValues';
 
 export const OWNER_KEY = `${ACCOUNT_KEY_PREFIX}owner`;
 

@@ -1,7 +1,7 @@
 import { compact, sortBy } from 'es-toolkit/array';
 
 import type { StorageBatch, StoredEntries } from '@/domain/adapters';
-import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/storedValues';
+import { ACCOUNT_KEY_PREFIX, decodeStoredValue, encodeStoredValue } from '@/domain/sync/storedValues';
 import { isAwaitingResponse, queuedWriteSchema, type QueuedWrite } from '@/domain/writes/queuedWrite';
 
 const WRITE_KEY_PREFIX = `${ACCOUNT_KEY_PREFIX}writes/`;

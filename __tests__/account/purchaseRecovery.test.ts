@@ -1,7 +1,6 @@
-import { startApp, type DataApp } from '@/__tests__/data/startApp';
+import { acceptPurchases } from '@/__tests__/support/acceptPurchases';
 import { flushPromises } from '@/__tests__/support/launchServices';
-
-import { acceptPurchases } from './acceptPurchases';
+import { startApp, type DataApp } from '@/__tests__/support/startApp';
 
 async function startStoreApp(): Promise<DataApp> {
     const app = await startApp();

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { range } from 'es-toolkit/math';
 
-import { getTodayActivities, startApp, TODAY, type DataApp } from '@/__tests__/data/startApp';
 import { buildPlanDay, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import { toClockTime } from '@/domain/clockTime';
-import { listReminders } from '@/domain/reminders';
+import { getTodayActivities, startApp, TODAY, type DataApp } from '@/__tests__/support/startApp';
+import { toClockTime } from '@/domain/plan/clockTime';
+import { listReminders } from '@/domain/plan/reminders';
 import { reminderStore } from '@/stores/reminderStore';
 
 describe('listReminders', () => {

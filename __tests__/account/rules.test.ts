@@ -5,9 +5,9 @@ import {
     buildUser,
     STOCK_VOICES,
 } from '@/__tests__/support/factories';
+import { getTierAction, isPurchaseUnrecorded, type Entitlement } from '@/domain/account/billing';
+import { findNewestClonedVoice, isVoiceUsedEverywhere } from '@/domain/account/clonedVoice';
 import { EMPTY_ACCOUNT_DATA } from '@/domain/accountData';
-import { getTierAction, isPurchaseUnrecorded, type Entitlement } from '@/domain/billing';
-import { findNewestClonedVoice, isVoiceUsedEverywhere } from '@/domain/clonedVoice';
 import { AppError } from '@/domain/errors';
 import { redactError } from '@/domain/redactError';
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { acceptPurchases } from '@/__tests__/support/acceptPurchases';
 import { actAndSettle, setAppState } from '@/__tests__/support/device';
 import { buildClonedVoice, buildUser } from '@/__tests__/support/factories';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
@@ -8,9 +9,7 @@ import { pressButton, pressControl } from '@/__tests__/support/pressControl';
 import { renderApp } from '@/__tests__/support/renderApp';
 import type { FakeBillingMode } from '@/dev/adapters/fakeBilling';
 import type { User } from '@/domain/records';
-import { openPaywall, type PaywallReason } from '@/hooks/usePaywall';
-
-import { acceptPurchases } from './acceptPurchases';
+import { openPaywall, type PaywallReason } from '@/hooks/billing/usePaywall';
 
 const subscription = {
     billingStore: 'google_play',

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { acceptPurchases } from '@/__tests__/account/acceptPurchases';
+import { acceptPurchases } from '@/__tests__/support/acceptPurchases';
 import {
     buildDraftCreation,
     buildProfile,

@@ -1,9 +1,14 @@
 import { buildCreation, buildProfile } from '@/__tests__/support/factories';
-import { listApprovalBlockers } from '@/domain/approval';
-import { listExampleNeeds } from '@/domain/exampleNeeds';
-import { getSharedOutfit, hasOutfitOffer, movePage, sortPages } from '@/domain/pageEditing';
+import { listApprovalBlockers } from '@/domain/creations/approval';
+import { listExampleNeeds } from '@/domain/creations/exampleNeeds';
+import { getSharedOutfit, hasOutfitOffer, movePage, sortPages } from '@/domain/creations/pageEditing';
+import {
+    applyUnsavedText,
+    findTextError,
+    normalizeFieldText,
+    type UnsavedText,
+} from '@/domain/creations/unsavedText';
 import type { Page } from '@/domain/records';
-import { applyUnsavedText, findTextError, normalizeFieldText, type UnsavedText } from '@/domain/unsavedText';
 
 function buildPages(...pages: Partial<Page>[]) {
     return buildCreation({ pages }).pages;

@@ -1,6 +1,6 @@
 import { buildCreation, buildProfile, buildUser } from '@/__tests__/support/factories';
-import { resolveOutfit, resolveVoiceId } from '@/domain/personalization';
-import { canGenerateImages, getFreeCreationsLeft } from '@/domain/tiers';
+import { canGenerateImages, getFreeCreationsLeft } from '@/domain/account/tiers';
+import { resolveOutfit, resolveVoiceId } from '@/domain/creations/personalization';
 
 it.each([
     { tier: 'free', freeCreationsUsed: 0, expected: 5 },

@@ -16,7 +16,7 @@ import {
 import { createTestServer } from '@/__tests__/support/testPhone';
 import type { Records } from '@/dev/memoryServer/recordStore';
 import type { AccountData } from '@/domain/accountData';
-import { getPlanDayKey } from '@/domain/planDays';
+import { getPlanDayKey } from '@/domain/plan/planDays';
 import type { Activity, Creation, PageEdit } from '@/domain/records';
 import { applyWrite } from '@/domain/writes/applyWrites';
 import type { Write } from '@/domain/writes/writeSchema';

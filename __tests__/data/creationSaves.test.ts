@@ -1,15 +1,15 @@
 import { uniqBy } from 'es-toolkit/array';
 import * as fc from 'fast-check';
 
+import { buildCreation } from '@/__tests__/support/factories';
+import { flushPromises } from '@/__tests__/support/launchServices';
 import {
     advanceTime,
     getTodayTitles,
     holdNextBatch,
     startApp,
     type DataApp,
-} from '@/__tests__/data/startApp';
-import { buildCreation } from '@/__tests__/support/factories';
-import { flushPromises } from '@/__tests__/support/launchServices';
+} from '@/__tests__/support/startApp';
 
 const SAVE_CREATION = 'PUT /creations/{id}';
 const creation = buildCreation({ title: '', version: 7 });

@@ -1,18 +1,18 @@
 import { render, renderHook, type RenderHookResult } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { advanceTime, startApp, type DataApp } from '@/__tests__/data/startApp';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildCreation } from '@/__tests__/support/factories';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
+import { advanceTime, startApp, type DataApp } from '@/__tests__/support/startApp';
 import type { Records } from '@/dev/memoryServer/recordStore';
-import { useConflictNotices } from '@/hooks/useConflictNotices';
-import { useCreation } from '@/hooks/useCreations';
-import { useMediaUri } from '@/hooks/useMedia';
-import { usePlayableContent } from '@/hooks/usePlayableContent';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { useMediaUri } from '@/hooks/media/useMedia';
+import { useToday } from '@/hooks/plan/useToday';
+import { usePlayableContent } from '@/hooks/player/usePlayableContent';
+import { useConflictNotices } from '@/hooks/sync/useConflictNotices';
+import { useConnection, useFirstSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { ServicesContext } from '@/hooks/useServices';
-import { useConnection, useFirstSyncStatus } from '@/hooks/useSyncStatus';
-import { useToday } from '@/hooks/useToday';
 
 function renderDataHook<Result>(app: DataApp, useHook: () => Result): RenderHookResult<Result, unknown> {
     const wrapper = ({ children }: PropsWithChildren): ReactElement => (

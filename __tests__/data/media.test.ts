@@ -1,9 +1,9 @@
-import { advanceTime, startApp, type DataApp } from '@/__tests__/data/startApp';
 import { buildApprovedCreation, buildPlanDay, buildUser } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import { getPageMediaKeys } from '@/domain/mediaKeys';
+import { advanceTime, startApp, type DataApp } from '@/__tests__/support/startApp';
+import { getPageMediaKeys } from '@/domain/media/mediaKeys';
+import { getPlayableContent, isContentSaved } from '@/domain/media/savedContent';
 import type { Creation } from '@/domain/records';
-import { getPlayableContent, isContentSaved } from '@/domain/savedContent';
 
 const DOWNLOAD = 'GET /media/{key}';
 const paidUser = buildUser({ tier: 'standard' });

@@ -1,3 +1,5 @@
+import { buildApprovedCreation, buildCreation, buildUser, PASSWORD } from '@/__tests__/support/factories';
+import { flushPromises } from '@/__tests__/support/launchServices';
 import {
     advanceTime,
     getTodayTitles,
@@ -5,9 +7,7 @@ import {
     launchApp,
     startApp,
     type DataApp,
-} from '@/__tests__/data/startApp';
-import { buildApprovedCreation, buildCreation, buildUser, PASSWORD } from '@/__tests__/support/factories';
-import { flushPromises } from '@/__tests__/support/launchServices';
+} from '@/__tests__/support/startApp';
 import { createTestPhone, createTestServer } from '@/__tests__/support/testPhone';
 import type { Fault } from '@/dev/memoryServer/createMemoryServer';
 import type { Route } from '@/dev/memoryServer/http';

@@ -1,6 +1,6 @@
 import storedValues from '@/__tests__/data/fixtures/entriesWithoutOptionalFeatures.json';
-import { getTodayTitles, launchApp, startApp, type DataApp } from '@/__tests__/data/startApp';
 import { buildCreation, buildPlanDay } from '@/__tests__/support/factories';
+import { getTodayTitles, launchApp, startApp, type DataApp } from '@/__tests__/support/startApp';
 import { createTestPhone, createTestServer } from '@/__tests__/support/testPhone';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
 import { appearanceStore, selectedProfileStore } from '@/stores/preferenceStores';

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 
-import { advanceTime, getTodayTitles, startApp, type DataApp } from '@/__tests__/data/startApp';
 import { buildCreation, buildDraftCreation, buildPlanDay } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
+import { advanceTime, getTodayTitles, startApp, type DataApp } from '@/__tests__/support/startApp';
 import type { Creation } from '@/domain/records';
 
 async function setPushConnection(app: DataApp, isConnected: boolean): Promise<void> {

@@ -1,7 +1,13 @@
-import { advanceTime, getTodayActivities, getTodayTitles, startApp, TODAY } from '@/__tests__/data/startApp';
 import { buildDraftCreation, buildPlanDay, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
+import {
+    advanceTime,
+    getTodayActivities,
+    getTodayTitles,
+    startApp,
+    TODAY,
+} from '@/__tests__/support/startApp';
 
 describe('write queue', () => {
     it('shows a write synchronously', async () => {

@@ -1,6 +1,6 @@
-import { advanceTime, getTodayTitles, startApp, TODAY, type DataApp } from '@/__tests__/data/startApp';
 import { buildCreation, buildDraftCreation, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
+import { advanceTime, getTodayTitles, startApp, TODAY, type DataApp } from '@/__tests__/support/startApp';
 import type { Fault } from '@/dev/memoryServer/createMemoryServer';
 
 const SAVE_ACTIVITY = 'PUT /activities/{id}';

@@ -14,9 +14,9 @@ import {
     buildShare,
 } from '@/__tests__/support/factories';
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
-import { formatPlanDate } from '@/components/plan/formatPlanDate';
-import { shiftDate } from '@/domain/planDates';
-import { toPlanDate } from '@/domain/planDays';
+import { formatPlanDate } from '@/components/format/formatPlanDate';
+import { shiftDate } from '@/domain/plan/planDates';
+import { toPlanDate } from '@/domain/plan/planDays';
 
 const TODAY = toPlanDate(new Date());
 const SEARCH_LABEL = 'Search stories and routines';

@@ -1,5 +1,5 @@
 import { buildCreation } from '@/__tests__/support/factories';
-import { createSearchIndex, searchCreations } from '@/domain/librarySearch';
+import { createSearchIndex, searchCreations } from '@/domain/creations/librarySearch';
 import type { Creation } from '@/domain/records';
 
 function searchTitles(creations: Creation[], query: string): string[] {

@@ -9,7 +9,7 @@ import {
     buildWorldItem,
 } from '@/__tests__/support/factories';
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
-import { shiftDate } from '@/domain/planDates';
+import { shiftDate } from '@/domain/plan/planDates';
 import limits from '@/generated/limits.json';
 
 jest.mock('@/native/permissions', () => ({ requestPermission: async () => true }));

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { formatTime } from '@/components/ui/formatTime';
+import { formatTime } from '@/components/format/formatTime';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 

@@ -4,9 +4,9 @@
  * @jest-environment ./__tests__/support/timeZoneEnvironment.js
  * @jest-environment-options {"timeZone": "America/Santiago"}
  */
-import { parseClockTime, toClockTime } from '@/domain/clockTime';
-import { getDayOffset, isPlanDate, listWeekDates, shiftDate } from '@/domain/planDates';
-import { listRepeatDates, SCHOOL_WEEKDAYS } from '@/domain/planReuse';
+import { parseClockTime, toClockTime } from '@/domain/plan/clockTime';
+import { getDayOffset, isPlanDate, listWeekDates, shiftDate } from '@/domain/plan/planDates';
+import { listRepeatDates, SCHOOL_WEEKDAYS } from '@/domain/plan/planReuse';
 
 const CONSECUTIVE_DATES = [
     ['the end of daylight saving', '2024-04-06', '2024-04-07'],

@@ -4,9 +4,9 @@ import {
     buildPlanDay,
     buildWorldItem,
 } from '@/__tests__/support/factories';
-import { listProfilePictures, searchPictures } from '@/domain/activityPictures';
-import { listRecentActivities } from '@/domain/planReuse';
-import { summarizePlan } from '@/domain/planSummary';
+import { listProfilePictures, searchPictures } from '@/domain/plan/activityPictures';
+import { listRecentActivities } from '@/domain/plan/planReuse';
+import { summarizePlan } from '@/domain/plan/planSummary';
 
 const COMPLETED_AT = '2026-01-05T08:00:00.000Z';
 

@@ -5,8 +5,8 @@ import { getServerActivities, getServerTitles, renderPlan, TODAY } from '@/__tes
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildPlanDay } from '@/__tests__/support/factories';
 import { pressButton, pressControl } from '@/__tests__/support/pressControl';
-import { formatPlanDate } from '@/components/plan/formatPlanDate';
-import { shiftDate } from '@/domain/planDates';
+import { formatPlanDate } from '@/components/format/formatPlanDate';
+import { shiftDate } from '@/domain/plan/planDates';
 
 const TOMORROW = shiftDate(TODAY, 1);
 const COMPLETED_AT = new Date(2026, 0, 5, 7, 9).toISOString();

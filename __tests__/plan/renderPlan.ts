@@ -1,6 +1,6 @@
 import { buildPlanDay, buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
 import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
-import { getPlanDayKey, toPlanDate } from '@/domain/planDays';
+import { getPlanDayKey, toPlanDate } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
 
 export const TODAY = toPlanDate(new Date());

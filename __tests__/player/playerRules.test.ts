@@ -1,8 +1,8 @@
 import { buildPlanDay } from '@/__tests__/support/factories';
-import { getPlayerDay } from '@/domain/playerDay';
-import { applyNamePronunciation } from '@/domain/speech';
-import { createTapDebounce } from '@/domain/tapDebounce';
-import { getRemainingMs, toggleTimer, UNSTARTED_TIMER } from '@/domain/visualTimer';
+import { getPlayerDay } from '@/domain/player/playerDay';
+import { applyNamePronunciation } from '@/domain/player/speech';
+import { createTapDebounce } from '@/domain/player/tapDebounce';
+import { getRemainingMs, toggleTimer, UNSTARTED_TIMER } from '@/domain/player/visualTimer';
 
 const completedAt = '2026-01-05T08:00:00.000Z';
 

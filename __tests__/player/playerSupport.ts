@@ -4,9 +4,9 @@ import * as Speech from 'expo-speech';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildPlanDay, buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
 import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { TAP_PAUSE_MS } from '@/domain/player/tapDebounce';
 import type { Activity, Creation, PlayerSettings, Profile } from '@/domain/records';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
-import { TAP_PAUSE_MS } from '@/domain/tapDebounce';
 import { createPlayerSession, playerStore, type PlayerTarget } from '@/stores/playerStore';
 
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deriveActivityStates, toPlanDate } from '@/domain/planDays';
+import { deriveActivityStates, toPlanDate } from '@/domain/plan/planDays';
 import {
     DEFAULT_PLAYER_SETTINGS,
     type Activity,

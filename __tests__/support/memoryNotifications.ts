@@ -1,6 +1,6 @@
 import type { Notifications } from '@/domain/adapters';
-import type { PlanDayRef } from '@/domain/planDays';
-import type { Reminder } from '@/domain/reminders';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import type { Reminder } from '@/domain/plan/reminders';
 
 export interface MemoryNotifications extends Notifications {
     isPermitted: boolean;

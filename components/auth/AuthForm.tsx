@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { getErrorCode, isServerUnreachable } from '@/domain/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 interface AuthFormProps extends PropsWithChildren {
     title: string;

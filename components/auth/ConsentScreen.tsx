@@ -12,8 +12,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/theme';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useAccountActions, useUser } from '@/hooks/useUser';
+import { useAccountActions, useUser } from '@/hooks/account/useUser';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 export function ConsentScreen(): ReactElement {
     const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PasswordField } from '@/components/ui/PasswordField';
 import limits from '@/generated/limits.json';
-import { useAuthActions } from '@/hooks/useSession';
+import { useAuthActions } from '@/hooks/account/useSession';
 import { showToast } from '@/native/showToast';
 
 import { AuthForm } from './AuthForm';

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useAuthActions } from '@/hooks/useSession';
+import { useAuthActions } from '@/hooks/account/useSession';
 
 import { AuthForm } from './AuthForm';
 import { createEmailSchema } from './authSchemas';

@@ -12,7 +12,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
 import limits from '@/generated/limits.json';
-import { useAuthActions } from '@/hooks/useSession';
+import { useAuthActions } from '@/hooks/account/useSession';
 
 import { AuthForm } from './AuthForm';
 import { createEmailSchema, createNewPasswordSchema } from './authSchemas';

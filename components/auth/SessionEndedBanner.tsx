@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/account/useSession';
 
 /** Explains a sign-out that the user did not ask for. */
 export function SessionEndedBanner(): ReactElement | null {

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
-import { useAuthActions, useSession } from '@/hooks/useSession';
+import { useAuthActions, useSession } from '@/hooks/account/useSession';
 
 import { AuthForm } from './AuthForm';
 import { createEmailSchema } from './authSchemas';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { Creation, Profile, RequestedType } from '@/domain/records';
-import { useChat } from '@/hooks/useChat';
+import { useChat } from '@/hooks/creations/useChat';
 
 import { ChatScrollView } from './ChatScrollView';
 import { ChatWelcome } from './ChatWelcome';

@@ -11,11 +11,11 @@ import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { listExampleNeeds, type ExampleNeed } from '@/domain/exampleNeeds';
+import { listExampleNeeds, type ExampleNeed } from '@/domain/creations/exampleNeeds';
 import type { CreationType, Profile, RequestedType, WorldItem } from '@/domain/records';
-import { openPaywall } from '@/hooks/usePaywall';
-import { useWorldItems } from '@/hooks/useProfiles';
-import { useFreeCreationsLeft } from '@/hooks/useUser';
+import { useFreeCreationsLeft } from '@/hooks/account/useUser';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useWorldItems } from '@/hooks/profiles/useProfiles';
 
 interface ChatWelcomeProps {
     profile: Profile;

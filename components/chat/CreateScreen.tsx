@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { ProfileGate } from '@/components/shell/ProfileGate';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Screen } from '@/components/ui/Screen';
-import { useSelectedProfile } from '@/hooks/useProfiles';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 
 import { Chat } from './Chat';
 import { NewChatButton } from './NewChatButton';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { DroppedRequest } from '@/hooks/useWriteQueue';
+import type { DroppedRequest } from '@/hooks/sync/useWriteQueue';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { UserMessage } from './MessageBubbles';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useChat, useSetOpenChat } from '@/hooks/useChat';
+import { useChat, useSetOpenChat } from '@/hooks/creations/useChat';
 import { showToast } from '@/native/showToast';
 
 export function NewChatButton({ profileId }: { profileId: string }): ReactElement | null {

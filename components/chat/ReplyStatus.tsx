@@ -8,11 +8,11 @@ import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { useEnsureAiConsent } from '@/hooks/useAiConsent';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useErrorMessage, useShowError } from '@/hooks/useErrorMessage';
-import { useConnection } from '@/hooks/useSyncStatus';
-import { useDroppedRequests } from '@/hooks/useWriteQueue';
+import { useEnsureAiConsent } from '@/hooks/account/useAiConsent';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
+import { useDroppedRequests } from '@/hooks/sync/useWriteQueue';
+import { useErrorMessage, useShowError } from '@/hooks/ui/useErrorMessage';
 
 import { AssistantBubble } from './MessageBubbles';
 

@@ -2,9 +2,9 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useSetOpenChat } from '@/hooks/useChat';
-import { useCreation } from '@/hooks/useCreations';
-import { useSelectProfile } from '@/hooks/useProfiles';
+import { useSetOpenChat } from '@/hooks/creations/useChat';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { useSelectProfile } from '@/hooks/profiles/useProfiles';
 
 type CreateParams = { creationId?: string };
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useCreation } from '@/hooks/useCreations';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { openPaywall } from '@/hooks/usePaywall';
-import type { DroppedRequest } from '@/hooks/useWriteQueue';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useCreation } from '@/hooks/creations/useCreations';
+import type { DroppedRequest } from '@/hooks/sync/useWriteQueue';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 interface DroppedRequestBannerProps {
     request: DroppedRequest;

@@ -8,13 +8,13 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
-import { getSharedOutfit } from '@/domain/pageEditing';
-import { resolveVoiceId } from '@/domain/personalization';
+import { getSharedOutfit } from '@/domain/creations/pageEditing';
+import { resolveVoiceId } from '@/domain/creations/personalization';
 import type { Creation, Profile } from '@/domain/records';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useUser } from '@/hooks/useUser';
-import { useVoices } from '@/hooks/useVoices';
+import { useUser } from '@/hooks/account/useUser';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
+import { useVoices } from '@/hooks/voice/useVoices';
 
 import { SharedOutfitSheet } from './sheets/SharedOutfitSheet';
 

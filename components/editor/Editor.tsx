@@ -13,8 +13,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Creation, Profile } from '@/domain/records';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useAutosave, useSaveUnsavedTexts } from '@/hooks/useUnsavedText';
+import { useAutosave, useSaveUnsavedTexts } from '@/hooks/creations/useUnsavedText';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 import { CreationSettings } from './CreationSettings';
 import { EditorFooter } from './EditorFooter';

@@ -11,11 +11,11 @@ import { DroppedRequestBanner } from '@/components/creations/DroppedRequestBanne
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { PAGE_COUNT_RANGES } from '@/domain/pageEditing';
+import { PAGE_COUNT_RANGES } from '@/domain/creations/pageEditing';
 import type { Creation } from '@/domain/records';
 import { canStartGeneration } from '@/domain/writes/applyCreationWrites';
-import { useImageRequests } from '@/hooks/useImageRequests';
-import { useDroppedRequests } from '@/hooks/useWriteQueue';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useDroppedRequests } from '@/hooks/sync/useWriteQueue';
 import { showToast } from '@/native/showToast';
 
 import { AddPageSheet } from './sheets/AddPageSheet';

@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { openCreation } from '@/components/creations/openCreation';
 import { Banner } from '@/components/feedback/Banner';
 import { ConflictBanner } from '@/components/sync/ConflictBanner';
+import { willUseFreeCreation } from '@/domain/account/tiers';
 import type { Creation, Profile } from '@/domain/records';
-import { willUseFreeCreation } from '@/domain/tiers';
-import { useConflictNotices } from '@/hooks/useConflictNotices';
-import { useCreation } from '@/hooks/useCreations';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { useConflictNotices } from '@/hooks/sync/useConflictNotices';
 
 export function EditorNotices({ creation, profile }: { creation: Creation; profile: Profile }): ReactElement {
     const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { StackHeader } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { useCreation } from '@/hooks/useCreations';
-import { useProfile } from '@/hooks/useProfiles';
-import { useFirstSyncStatus } from '@/hooks/useSyncStatus';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { useProfile } from '@/hooks/profiles/useProfiles';
+import { useFirstSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 import { Editor } from './Editor';
 

@@ -4,8 +4,8 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { useThemeColor } from '@/components/ui/theme';
-import type { TextFieldRef } from '@/domain/unsavedText';
-import { useAutosavedField } from '@/hooks/useAutosavedField';
+import type { TextFieldRef } from '@/domain/creations/unsavedText';
+import { useAutosavedField } from '@/hooks/creations/useAutosavedField';
 
 interface InlineTextFieldProps extends TextInputProps {
     field: TextFieldRef;

@@ -4,9 +4,9 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useReducedMotion, type AnimatedRef } from 'react-native-reanimated';
 
 import { ReorderableList } from '@/components/ui/ReorderableList';
-import { sortPages } from '@/domain/pageEditing';
+import { sortPages } from '@/domain/creations/pageEditing';
 import type { Creation, Page, Profile } from '@/domain/records';
-import { useSavePages } from '@/hooks/useSavePages';
+import { useSavePages } from '@/hooks/creations/useSavePages';
 
 import { PageCard } from './page/PageCard';
 import type { OpenPageSheet, PageSheetName } from './pageSheet';

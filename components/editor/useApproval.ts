@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { listApprovalBlockers, type ApprovalBlocker } from '@/domain/approval';
+import { listApprovalBlockers, type ApprovalBlocker } from '@/domain/creations/approval';
 import type { Creation } from '@/domain/records';
-import { useShowError } from '@/hooks/useErrorMessage';
+import { useInvalidTexts, useSaveUnsavedTexts } from '@/hooks/creations/useUnsavedText';
+import { useConnection, usePendingWriteCount } from '@/hooks/sync/useSyncStatus';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useServices } from '@/hooks/useServices';
-import { useConnection, usePendingWriteCount } from '@/hooks/useSyncStatus';
-import { useInvalidTexts, useSaveUnsavedTexts } from '@/hooks/useUnsavedText';
 
 interface Approval {
     /** Empty until an attempt has been blocked. */

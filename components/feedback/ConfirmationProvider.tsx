@@ -5,14 +5,14 @@ import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
-import { useOverlayRegistration } from '@/hooks/useOverlayRegistration';
 import { Text } from '@/components/ui/Text';
+import { useIsPlayerModeActive } from '@/hooks/player/usePlayerMode';
 import {
     ConfirmationContext,
     type ConfirmationRequest,
     type RequestConfirmation,
-} from '@/hooks/useConfirmation';
-import { useIsPlayerModeActive } from '@/hooks/usePlayerMode';
+} from '@/hooks/ui/useConfirmation';
+import { useOverlayRegistration } from '@/hooks/ui/useOverlayRegistration';
 
 const CONTENT_ANIMATION = { entering: FadeIn.duration(200), exiting: FadeOut.duration(150) };
 

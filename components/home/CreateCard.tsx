@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Profile } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { useFreeCreationsLeft } from '@/hooks/useUser';
+import { useFreeCreationsLeft } from '@/hooks/account/useUser';
 
 export function CreateCard({ profile }: { profile: Profile }): ReactElement {
     const { t } = useTranslation();

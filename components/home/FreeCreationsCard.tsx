@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import limits from '@/generated/limits.json';
-import { useFreeCreationsLeft } from '@/hooks/useUser';
+import { useFreeCreationsLeft } from '@/hooks/account/useUser';
 
 export function FreeCreationsCard(): ReactElement | null {
     const { t } = useTranslation();

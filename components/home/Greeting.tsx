@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { getDayPeriod } from '@/domain/dayPeriod';
-import { useToday } from '@/hooks/useToday';
-import { useUser } from '@/hooks/useUser';
+import { getDayPeriod } from '@/domain/plan/dayPeriod';
+import { useUser } from '@/hooks/account/useUser';
+import { useToday } from '@/hooks/plan/useToday';
 
 export function Greeting({ isNewAccount = false }: { isNewAccount?: boolean }): ReactElement {
     const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { SceneFan } from '@/components/feedback/SceneFan';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Profile } from '@/domain/records';
-import { useCreations } from '@/hooks/useCreations';
+import { useCreations } from '@/hooks/creations/useCreations';
 
 const RECENT_CREATION_COUNT = 8;
 

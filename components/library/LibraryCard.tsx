@@ -11,8 +11,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Creation } from '@/domain/records';
-import { useActiveShares } from '@/hooks/useActiveShares';
-import { useProfile } from '@/hooks/useProfiles';
+import { useProfile } from '@/hooks/profiles/useProfiles';
+import { useActiveShares } from '@/hooks/sharing/useActiveShares';
 
 interface LibraryCardProps {
     creation: Creation;

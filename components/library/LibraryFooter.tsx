@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useRefresh } from '@/hooks/useSyncStatus';
+import { useRefresh } from '@/hooks/sync/useSyncStatus';
 
 /** Refresh does what the pull gesture does, for people who use a screen reader or switch control. */
 export function LibraryFooter({

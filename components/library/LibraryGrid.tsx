@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Creation } from '@/domain/records';
-import { useCreations } from '@/hooks/useCreations';
+import { useCreations } from '@/hooks/creations/useCreations';
 
 import { FilterBar } from './FilterBar';
 import { LibraryCard } from './LibraryCard';

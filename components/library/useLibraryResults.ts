@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createSearchIndex, searchCreations } from '@/domain/librarySearch';
+import { createSearchIndex, searchCreations } from '@/domain/creations/librarySearch';
 import type { Creation } from '@/domain/records';
 
 import type { LibraryFilter } from './useLibraryFilter';

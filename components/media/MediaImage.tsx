@@ -6,7 +6,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
-import { useMediaUri } from '@/hooks/useMedia';
+import { useMediaUri } from '@/hooks/media/useMedia';
 
 interface MediaImageProps extends Pick<ViewProps, 'className' | 'style'> {
     mediaKey?: string | null;

@@ -8,7 +8,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { AppError, type AppErrorCode } from '@/domain/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { requestPermission } from '@/native/permissions';
 import type { PhotoSource } from '@/native/photoPicker';
 

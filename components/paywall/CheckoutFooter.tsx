@@ -7,11 +7,11 @@ import { navigateBack } from '@/components/shell/navigateBack';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { getTierAction } from '@/domain/billing';
+import { getTierAction } from '@/domain/account/billing';
 import type { Tier, User } from '@/domain/records';
-import type { Checkout, Offers } from '@/hooks/useBilling';
-import { useStoreSubscription } from '@/hooks/useStoreSubscription';
-import { useConnection } from '@/hooks/useSyncStatus';
+import type { Checkout, Offers } from '@/hooks/billing/useBilling';
+import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
 
 import { CheckoutNotice } from './CheckoutNotice';
 

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import type { Tone } from '@/components/ui/theme';
-import type { Checkout } from '@/hooks/useBilling';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { Checkout } from '@/hooks/billing/useBilling';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 const NOTICE_APPEARANCES = {
     offline: { tone: 'warning', icon: CloudOff },

@@ -9,9 +9,9 @@ import { Banner } from '@/components/feedback/Banner';
 import { Text } from '@/components/ui/Text';
 import { SCENES, type SceneName } from '@/constants/artwork';
 import limits from '@/generated/limits.json';
-import type { PaywallReason } from '@/hooks/usePaywall';
-import { useStoreSubscription } from '@/hooks/useStoreSubscription';
-import { useTier } from '@/hooks/useUser';
+import { useTier } from '@/hooks/account/useUser';
+import type { PaywallReason } from '@/hooks/billing/usePaywall';
+import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
 
 const SCENE_NAMES: SceneName[] = ['dentist', 'park', 'pool'];
 

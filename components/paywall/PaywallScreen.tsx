@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { isHigherTier } from '@/domain/billing';
-import { usePaywallRequest } from '@/hooks/usePaywall';
-import { useTier, useUser } from '@/hooks/useUser';
+import { isHigherTier } from '@/domain/account/billing';
+import { useTier, useUser } from '@/hooks/account/useUser';
+import { usePaywallRequest } from '@/hooks/billing/usePaywall';
 
 import { PurchaseSuccess } from './PurchaseSuccess';
 import { TierSelection } from './TierSelection';

@@ -10,7 +10,7 @@ import { navigateBack } from '@/components/shell/navigateBack';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
-import type { PaidTier } from '@/domain/billing';
+import type { PaidTier } from '@/domain/account/billing';
 
 export function PurchaseSuccess({ tier }: { tier: PaidTier }): ReactElement {
     const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { StackHeader } from '@/components/shell/Header';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { TIERS } from '@/domain/billing';
+import { TIERS } from '@/domain/account/billing';
 import type { Tier, User } from '@/domain/records';
-import { useCheckout, useOffers } from '@/hooks/useBilling';
-import type { PaywallReason } from '@/hooks/usePaywall';
+import { useCheckout, useOffers } from '@/hooks/billing/useBilling';
+import type { PaywallReason } from '@/hooks/billing/usePaywall';
 
 import { CheckoutFooter } from './CheckoutFooter';
 import { PaywallIntro } from './PaywallIntro';

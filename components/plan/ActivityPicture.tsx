@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
-import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
+import { getActivityLabel, isAwaitingChoice } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
 
 interface ActivityPictureProps {

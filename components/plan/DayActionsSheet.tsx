@@ -4,16 +4,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import type { PlanDayRef } from '@/domain/planDays';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { usePlanActions } from '@/hooks/usePlanDays';
-
-import { formatPlanDate } from './formatPlanDate';
+import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 interface DayActionsSheetProps extends SheetProps {
     day: PlanDayRef;

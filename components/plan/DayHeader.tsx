@@ -4,17 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { getDayOffset } from '@/domain/planDates';
-import { getPlanDayKey } from '@/domain/planDays';
+import { getDayOffset } from '@/domain/plan/planDates';
+import { getPlanDayKey } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/plan/useToday';
 
 import { DatePickerSheet } from './calendar/DatePickerSheet';
 import type { DateSelectionProps } from './calendar/WeekStrip';
 import { DayMenu } from './DayMenu';
-import { formatPlanDate } from './formatPlanDate';
 
 /** Below this width, "Tomorrow" and "September" do not fit on one line. */
 const COMPACT_WIDTH = 390;

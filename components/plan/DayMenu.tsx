@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { PrintSheet } from '@/components/print/PrintSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { PlanDayRef } from '@/domain/planDays';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
 import { getPlanDayPath } from '@/services/writeRequests';
 
 import { DayActionsSheet } from './DayActionsSheet';
-import { formatPlanDate } from './formatPlanDate';
 import { RepeatDaySheet } from './repeat/RepeatDaySheet';
 
 export function DayMenu({ day, activities }: { day: PlanDayRef; activities: Activity[] }): ReactElement {

@@ -6,17 +6,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { DAYS_PER_WEEK, getWeekStart, shiftDate } from '@/domain/planDates';
+import { DAYS_PER_WEEK, getWeekStart, shiftDate } from '@/domain/plan/planDates';
 import type { PlanDay } from '@/domain/records';
-import { useFirstWeekday } from '@/hooks/useFirstWeekday';
-import { usePlanDay } from '@/hooks/usePlanDays';
-import { useIsPlanDaySaved } from '@/hooks/useSavedOnPhone';
+import { useIsPlanDaySaved } from '@/hooks/media/useSavedOnPhone';
+import { useFirstWeekday } from '@/hooks/plan/useFirstWeekday';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
 
 import type { DateSelectionProps } from './calendar/WeekStrip';
-import { formatPlanDate } from './formatPlanDate';
 
 /** The line below the week strip: whether the day plays offline, and the button alternative to a swipe. */
 export function DayStatusRow({ day, onSelect }: DateSelectionProps): ReactElement {

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { SceneFan } from '@/components/feedback/SceneFan';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { ScreenScrollView } from '@/components/ui/Screen';
-import { getPlanDayKey } from '@/domain/planDays';
+import { getPlanDayKey } from '@/domain/plan/planDays';
 import type { Profile } from '@/domain/records';
-import { usePlanDay } from '@/hooks/usePlanDays';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
 
 import { WeekStrip } from './calendar/WeekStrip';
 import { DayHeader } from './DayHeader';

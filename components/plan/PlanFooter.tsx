@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ScreenColumn } from '@/components/ui/Screen';
-import type { PlanDayRef } from '@/domain/planDays';
-import { useStartPlayerMode } from '@/hooks/usePlayerMode';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { useStartPlayerMode } from '@/hooks/player/usePlayerMode';
 
 export function PlanFooter({ day, isEmpty }: { day: PlanDayRef; isEmpty: boolean }): ReactElement {
     const { t } = useTranslation();

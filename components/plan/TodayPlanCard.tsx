@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
-import { summarizePlan } from '@/domain/planSummary';
+import { summarizePlan } from '@/domain/plan/planSummary';
 import type { Profile } from '@/domain/records';
-import { usePlanDay } from '@/hooks/usePlanDays';
-import { useToday } from '@/hooks/useToday';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
+import { useToday } from '@/hooks/plan/useToday';
 
 import { EmptyDay, FinishedDay, UnfinishedDay } from './TodayPlanStates';
 

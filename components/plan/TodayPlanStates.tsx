@@ -8,18 +8,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatTime } from '@/components/format/formatTime';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { formatTime } from '@/components/ui/formatTime';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { shiftDate } from '@/domain/planDates';
-import type { PlanDayRef } from '@/domain/planDays';
-import { summarizePlan } from '@/domain/planSummary';
+import { shiftDate } from '@/domain/plan/planDates';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { summarizePlan } from '@/domain/plan/planSummary';
 import type { Activity } from '@/domain/records';
-import { usePlanDay } from '@/hooks/usePlanDays';
-import { useStartPlayerMode } from '@/hooks/usePlayerMode';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
+import { useStartPlayerMode } from '@/hooks/player/usePlayerMode';
 
 import { ActivityPicture } from './ActivityPicture';
 

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { isPlanDate } from '@/domain/planDates';
-import { useToday } from '@/hooks/useToday';
+import { isPlanDate } from '@/domain/plan/planDates';
+import { useToday } from '@/hooks/plan/useToday';
 
 /** The date is a route parameter. Today is stored as no parameter, so that it advances at midnight. */
 export function useSelectedDate(): { date: string; selectDate: (date: string) => void } {

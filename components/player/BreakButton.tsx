@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSpeakText } from '@/hooks/useNarration';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { useSpeakText } from '@/hooks/player/useNarration';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
 export function BreakButton(): ReactElement {
     const { t } = useTranslation();

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSpeakText } from '@/hooks/useNarration';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { useSpeakText } from '@/hooks/player/useNarration';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
 import { MessageLayout } from './frame/MessageLayout';
 import { MainButton, SecondaryButton } from './frame/PlayerButtons';

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { MessageLayout } from './frame/MessageLayout';
 import { PlaybackImage } from './frame/PlaybackImage';

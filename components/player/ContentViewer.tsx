@@ -5,9 +5,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { StackHeader } from '@/components/shell/Header';
 import { Screen } from '@/components/ui/Screen';
-import type { PlaybackContent } from '@/domain/playbackContent';
-import type { ProgressState } from '@/domain/playerProgress';
-import type { Playback } from '@/hooks/usePlayback';
+import type { PlaybackContent } from '@/domain/player/playbackContent';
+import type { ProgressState } from '@/domain/player/playerProgress';
+import type { Playback } from '@/hooks/player/usePlayback';
 
 import { ContentPlayer } from './content/ContentPlayer';
 import { PlaybackProvider } from './PlaybackProvider';

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
 import { SecondaryButton } from './frame/PlayerButtons';
 

@@ -8,10 +8,10 @@ import { FlatList, useWindowDimensions } from 'react-native';
 import { TYPE_APPEARANCES } from '@/components/creations/creationAppearance';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Creation } from '@/domain/records';
-import { useCreations } from '@/hooks/useCreations';
-import { usePlayableContent } from '@/hooks/usePlayableContent';
-import { usePlayback } from '@/hooks/usePlayback';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { useCreations } from '@/hooks/creations/useCreations';
+import { usePlayableContent } from '@/hooks/player/usePlayableContent';
+import { usePlayback } from '@/hooks/player/usePlayback';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
 import { MessageLayout } from './frame/MessageLayout';
 import { PlaybackImage } from './frame/PlaybackImage';

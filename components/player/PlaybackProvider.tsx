@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
+import { createTapDebounce } from '@/domain/player/tapDebounce';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
-import { createTapDebounce } from '@/domain/tapDebounce';
-import { PlaybackContext, type Playback } from '@/hooks/usePlayback';
+import { PlaybackContext, type Playback } from '@/hooks/player/usePlayback';
 import { useAdapters } from '@/hooks/useServices';
 import { enablePlaybackMode } from '@/native/audioMode';
 import { createNarrator } from '@/native/narrator';

@@ -3,11 +3,11 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaybackContent } from '@/domain/playbackContent';
-import { getMyStorySubjectId, getProgressKey } from '@/domain/playerProgress';
-import { useActivityCompletion } from '@/hooks/useActivityCompletion';
-import { usePlaybackContent } from '@/hooks/usePlayback';
-import { usePlayerDate, usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import type { PlaybackContent } from '@/domain/player/playbackContent';
+import { getMyStorySubjectId, getProgressKey } from '@/domain/player/playerProgress';
+import { useActivityCompletion } from '@/hooks/player/useActivityCompletion';
+import { usePlaybackContent } from '@/hooks/player/usePlayback';
+import { usePlayerDate, usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 import type { PlayerSession } from '@/stores/playerStore';
 
 import { BreakScreen } from './BreakScreen';

@@ -3,10 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
-import { hasNarration } from '@/domain/tiers';
+import { hasNarration } from '@/domain/account/tiers';
+import { useTier } from '@/hooks/account/useUser';
+import { useProfile } from '@/hooks/profiles/useProfiles';
 import { usePersistedState, usePersistedStore } from '@/hooks/usePersistedStore';
-import { useProfile } from '@/hooks/useProfiles';
-import { useTier } from '@/hooks/useUser';
 import { playerProgressStore, playerStore } from '@/stores/playerStore';
 
 import { BreakButton } from './BreakButton';

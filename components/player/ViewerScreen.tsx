@@ -14,14 +14,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { hasNarration } from '@/domain/account/tiers';
 import type { Creation } from '@/domain/records';
-import { hasNarration } from '@/domain/tiers';
-import { useCreation } from '@/hooks/useCreations';
-import { usePlaybackContent } from '@/hooks/usePlayback';
-import { useStartPlayerMode } from '@/hooks/usePlayerMode';
-import { useProfile } from '@/hooks/useProfiles';
-import { useFirstSyncStatus } from '@/hooks/useSyncStatus';
-import { useTier } from '@/hooks/useUser';
+import { useTier } from '@/hooks/account/useUser';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { usePlaybackContent } from '@/hooks/player/usePlayback';
+import { useStartPlayerMode } from '@/hooks/player/usePlayerMode';
+import { useProfile } from '@/hooks/profiles/useProfiles';
+import { useFirstSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 import { ContentViewer } from './ContentViewer';
 

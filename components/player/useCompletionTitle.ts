@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 export function useCompletionTitle(): string {
     const { t } = useTranslation();

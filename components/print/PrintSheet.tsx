@@ -17,10 +17,10 @@ import { Text } from '@/components/ui/Text';
 import { getErrorCode } from '@/domain/errors';
 import type { PaperSize } from '@/domain/paperSize';
 import type { CreationType } from '@/domain/records';
-import { useErrorMessage, useShowError } from '@/hooks/useErrorMessage';
-import { useRegionPaperSize } from '@/hooks/useRegionPaperSize';
+import { useRegionPaperSize } from '@/hooks/sharing/useRegionPaperSize';
+import { useConnection, usePendingWriteCount } from '@/hooks/sync/useSyncStatus';
+import { useErrorMessage, useShowError } from '@/hooks/ui/useErrorMessage';
 import { useAdapters, useFileTransfer } from '@/hooks/useServices';
-import { useConnection, usePendingWriteCount } from '@/hooks/useSyncStatus';
 
 const PAPER_SIZES: PaperSize[] = ['a4', 'letter'];
 

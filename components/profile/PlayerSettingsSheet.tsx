@@ -9,10 +9,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { NARRATION_RATES } from '@/domain/player/speech';
 import type { PlayerSettings } from '@/domain/records';
 import { playerSettingsSchema } from '@/domain/recordSchemas';
-import { NARRATION_RATES } from '@/domain/speech';
-import { useSpeechPreview } from '@/hooks/useSpeechPreview';
+import { useSpeechPreview } from '@/hooks/voice/useSpeechPreview';
 
 import type { ProfileControl } from './profileFormSchema';
 

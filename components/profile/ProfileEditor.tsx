@@ -17,7 +17,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import type { Profile } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { useProfiles } from '@/hooks/useProfiles';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 
 import { MainPhotoField } from './MainPhotoField';
 import { PlayerSettingsSheet } from './PlayerSettingsSheet';

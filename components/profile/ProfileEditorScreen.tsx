@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useProfile } from '@/hooks/useProfiles';
+import { useProfile } from '@/hooks/profiles/useProfiles';
 
 import { ProfileEditor } from './ProfileEditor';
 

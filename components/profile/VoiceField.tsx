@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
-import { useUser } from '@/hooks/useUser';
-import { useVoices } from '@/hooks/useVoices';
+import { useUser } from '@/hooks/account/useUser';
+import { useVoices } from '@/hooks/voice/useVoices';
 
 import type { ProfileControl } from './profileFormSchema';
 

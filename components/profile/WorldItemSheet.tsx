@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { WorldItemDraft } from '@/domain/profileDraft';
 import { worldItemKindSchema } from '@/domain/recordSchemas';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '@/hooks/ui/useDiscardGuard';
 
 import { WorldItemPhotosField } from './WorldItemPhotosField';
 

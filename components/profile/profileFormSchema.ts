@@ -3,7 +3,7 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createTextSchema } from '@/components/ui/createTextSchema';
-import type { PhotoSelection } from '@/domain/photoSelection';
+import type { PhotoSelection } from '@/domain/media/photoSelection';
 import type { ProfileDraft, WorldItemDraft } from '@/domain/profileDraft';
 import { DEFAULT_PLAYER_SETTINGS, type Profile, type WorldItem } from '@/domain/records';
 import { playerSettingsSchema, worldItemKindSchema } from '@/domain/recordSchemas';

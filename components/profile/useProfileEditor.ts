@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { navigateBack } from '@/components/shell/navigateBack';
 import type { ProfileDraft } from '@/domain/profileDraft';
 import type { Profile } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useCreations } from '@/hooks/useCreations';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useProfileActions, useSelectProfile, useWorldItems } from '@/hooks/useProfiles';
-import { useSaveProfile } from '@/hooks/useSaveProfile';
+import { useCreations } from '@/hooks/creations/useCreations';
+import { useProfileActions, useSelectProfile, useWorldItems } from '@/hooks/profiles/useProfiles';
+import { useSaveProfile } from '@/hooks/profiles/useSaveProfile';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 import { createProfileSchema, getProfileFormValues, type ProfileForm } from './profileFormSchema';
 

@@ -5,7 +5,7 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorldItemDraft } from '@/domain/profileDraft';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
 
 import { createWorldItemSchema, type ProfileControl } from './profileFormSchema';
 

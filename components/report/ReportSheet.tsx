@@ -10,8 +10,8 @@ import { createTextSchema } from '@/components/ui/createTextSchema';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import limits from '@/generated/limits.json';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 const REASONS = ['inappropriate', 'inaccurate', 'other'] as const;

@@ -15,9 +15,9 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import limits from '@/generated/limits.json';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useAccountActions, useUser } from '@/hooks/useUser';
+import { useAccountActions, useUser } from '@/hooks/account/useUser';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 export function AccountScreen(): ReactElement {

@@ -9,7 +9,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAppearance } from '@/hooks/useAppearance';
+import { useAppearance } from '@/hooks/account/useAppearance';
 import type { Appearance } from '@/stores/preferenceStores';
 
 const OPTIONS: { value: Appearance; icon: LucideIcon }[] = [

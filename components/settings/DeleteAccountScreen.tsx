@@ -12,9 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { getErrorCode } from '@/domain/errors';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useAuthActions } from '@/hooks/useSession';
+import { useAuthActions } from '@/hooks/account/useSession';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import { DeletionConsequences } from './DeletionConsequences';
 

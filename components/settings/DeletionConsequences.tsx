@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { useStoreSubscription } from '@/hooks/useStoreSubscription';
+import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
 
 import { SettingsIntro } from './SettingsIntro';
 

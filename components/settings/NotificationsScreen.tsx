@@ -12,8 +12,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useProfiles } from '@/hooks/useProfiles';
-import { useReminderProfileIds, useReminderSettings } from '@/hooks/useReminders';
+import { useReminderProfileIds, useReminderSettings } from '@/hooks/account/useReminders';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 
 import { ReminderPreview } from './ReminderPreview';
 import { SettingsIntro } from './SettingsIntro';

@@ -8,9 +8,9 @@ import { navigateBack } from '@/components/shell/navigateBack';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { PIN_LENGTH, usePlayerPin } from '@/hooks/usePlayerPin';
+import { PIN_LENGTH, usePlayerPin } from '@/hooks/player/usePlayerPin';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 import { createPinFormSchema } from './createPinFormSchema';

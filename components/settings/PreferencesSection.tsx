@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { usePlayerPin } from '@/hooks/usePlayerPin';
-import { useReminderProfileIds } from '@/hooks/useReminders';
+import { useReminderProfileIds } from '@/hooks/account/useReminders';
+import { usePlayerPin } from '@/hooks/player/usePlayerPin';
 
 import { AppearanceRow } from './AppearanceRow';
 

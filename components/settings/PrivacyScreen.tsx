@@ -14,8 +14,8 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useAccountActions, useUser } from '@/hooks/useUser';
+import { useAccountActions, useUser } from '@/hooks/account/useUser';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 const FACTS = [
     { name: 'photos', icon: Images },

@@ -13,8 +13,8 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useSignOut } from '@/hooks/useSignOut';
-import { useUser } from '@/hooks/useUser';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useUser } from '@/hooks/account/useUser';
 
 import { AccountCard } from './AccountCard';
 import { PreferencesSection } from './PreferencesSection';

@@ -14,14 +14,14 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { getVoiceName } from '@/components/voice/getVoiceName';
 import { VoicePickerSheet } from '@/components/voice/VoicePickerSheet';
-import { findNewestClonedVoice } from '@/domain/clonedVoice';
+import { findNewestClonedVoice } from '@/domain/account/clonedVoice';
+import { hasVoiceCloning } from '@/domain/account/tiers';
 import type { User } from '@/domain/records';
-import { hasVoiceCloning } from '@/domain/tiers';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { openPaywall } from '@/hooks/usePaywall';
-import { useStoreSubscription } from '@/hooks/useStoreSubscription';
-import { useAccountActions, useTier } from '@/hooks/useUser';
-import { useVoices } from '@/hooks/useVoices';
+import { useAccountActions, useTier } from '@/hooks/account/useUser';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
+import { useVoices } from '@/hooks/voice/useVoices';
 
 export function SubscriptionSection({ user }: { user: User }): ReactElement {
     const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { PIN_LENGTH } from '@/hooks/usePlayerPin';
+import { PIN_LENGTH } from '@/hooks/player/usePlayerPin';
 
 interface PinForm {
     pin: string;

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ContentViewer } from '@/components/player/ContentViewer';
 import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { IconButton } from '@/components/ui/IconButton';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useRegionPaperSize } from '@/hooks/useRegionPaperSize';
+import { useRegionPaperSize } from '@/hooks/sharing/useRegionPaperSize';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useHttpClient } from '@/hooks/useServices';
 import { getSharedPath, type SharedContent } from '@/services/shareService';
 

@@ -5,7 +5,7 @@ import { ViewerSkeleton } from '@/components/player/ViewerScreen';
 import { StackHeader } from '@/components/shell/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { getErrorCode, type AppErrorCode } from '@/domain/errors';
-import { useSharedContent } from '@/hooks/useSharedContent';
+import { useSharedContent } from '@/hooks/sharing/useSharedContent';
 
 import { SharedContentViewer } from './SharedContentViewer';
 import { LinkLoadError, RevokedLinkNotice } from './SharedLinkStates';

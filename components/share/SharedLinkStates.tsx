@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { IconTile } from '@/components/ui/IconTile';
 import { getErrorCode, isServerUnreachable } from '@/domain/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 export function RevokedLinkNotice(): ReactElement {
     const { t } = useTranslation();

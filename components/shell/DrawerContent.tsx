@@ -13,9 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/media/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { openPaywall } from '@/hooks/usePaywall';
-import { useProfiles } from '@/hooks/useProfiles';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 
 import { Wordmark } from './Wordmark';
 

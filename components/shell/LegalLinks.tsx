@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useShowError } from '@/hooks/useErrorMessage';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useHttpClient } from '@/hooks/useServices';
 
 const PAGE_NAMES = ['terms', 'privacy'] as const;

@@ -7,8 +7,8 @@ import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { IconTile } from '@/components/ui/IconTile';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import type { Profile } from '@/domain/records';
-import { useSelectedProfile } from '@/hooks/useProfiles';
-import { useFirstSyncStatus, useRefresh } from '@/hooks/useSyncStatus';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { useFirstSyncStatus, useRefresh } from '@/hooks/sync/useSyncStatus';
 
 import { NoProfileCard } from './NoProfileCard';
 

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/media/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSelectedProfile } from '@/hooks/useProfiles';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 
 import { ProfileSwitcherSheet, type AllProfilesOption } from './ProfileSwitcherSheet';
 

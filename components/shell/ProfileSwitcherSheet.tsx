@@ -12,7 +12,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { useProfiles, useSelectProfile } from '@/hooks/useProfiles';
+import { useProfiles, useSelectProfile } from '@/hooks/profiles/useProfiles';
 
 export interface AllProfilesOption {
     isSelected: boolean;

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 
-import { useSession } from '@/hooks/useSession';
-import { useUser } from '@/hooks/useUser';
+import { useSession } from '@/hooks/account/useSession';
+import { useUser } from '@/hooks/account/useUser';
 
 /** `navigateBack` for a screen that may be open without an account, when a route guard hides Home. */
 export function useNavigateBack(): () => void {

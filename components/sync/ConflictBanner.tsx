@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { openCreation } from '@/components/creations/openCreation';
 import { Banner } from '@/components/feedback/Banner';
-import { useConflictNotices } from '@/hooks/useConflictNotices';
+import { useConflictNotices } from '@/hooks/sync/useConflictNotices';
 
 /** Announces one conflict copy at a time, until the creator opens it. */
 export function ConflictBanner(): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useConnection, usePendingWriteCount } from '@/hooks/useSyncStatus';
+import { useConnection, usePendingWriteCount } from '@/hooks/sync/useSyncStatus';
 
 export function ConnectionBanner(): ReactElement | null {
     const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { List } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getWriteSubject } from '@/domain/writes/writeSubject';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFailedWrites } from '@/hooks/useWriteQueue';
+import { useFailedWrites } from '@/hooks/sync/useWriteQueue';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 /** Lists the queued writes that the server rejected, each with Retry and Discard. */
 export function FailedWritesBanner(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useIsStorageFull } from '@/hooks/useSyncStatus';
+import { useIsStorageFull } from '@/hooks/sync/useSyncStatus';
 
 import { ConflictBanner } from './ConflictBanner';
 import { ConnectionBanner } from './ConnectionBanner';

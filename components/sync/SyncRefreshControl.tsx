@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 
 import { useThemeColor } from '@/components/ui/theme';
-import { useRefresh } from '@/hooks/useSyncStatus';
+import { useRefresh } from '@/hooks/sync/useSyncStatus';
 
 /** Pull-to-refresh. On Android, `ScrollView` passes itself in as `children`, so `props` are forwarded. */
 export function SyncRefreshControl(props: ViewProps): ReactElement {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '@/components/format/formatDuration';
+
 import { ChipGroup } from './ChipGroup';
-import { formatDuration } from './formatDuration';
 
 const PRESET_SECONDS = [20, 30, 60, 120, 180, 300, 600, 900, 1200, 1800, 3600];
 

@@ -8,12 +8,12 @@ import { FieldError } from '@/components/ui/FieldError';
 import { List } from '@/components/ui/List';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { hasNarration, hasVoiceCloning } from '@/domain/tiers';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { openPaywall } from '@/hooks/usePaywall';
-import { useTier } from '@/hooks/useUser';
-import { useVoices } from '@/hooks/useVoices';
-import { useVoiceSample } from '@/hooks/useVoiceSample';
+import { hasNarration, hasVoiceCloning } from '@/domain/account/tiers';
+import { useTier } from '@/hooks/account/useUser';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import { useVoices } from '@/hooks/voice/useVoices';
+import { useVoiceSample } from '@/hooks/voice/useVoiceSample';
 
 import { UnavailableVoiceRow } from './picker/UnavailableVoiceRow';
 import { VoiceRow } from './picker/VoiceRow';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/shell/Header';
 import { Screen } from '@/components/ui/Screen';
-import { findNewestClonedVoice } from '@/domain/clonedVoice';
-import { hasVoiceCloning } from '@/domain/tiers';
-import { useTier } from '@/hooks/useUser';
-import { useVoices } from '@/hooks/useVoices';
+import { findNewestClonedVoice } from '@/domain/account/clonedVoice';
+import { hasVoiceCloning } from '@/domain/account/tiers';
+import { useTier } from '@/hooks/account/useUser';
+import { useVoices } from '@/hooks/voice/useVoices';
 
 import { LockedVoice } from './setup/LockedVoice';
 import { ReadyVoice } from './setup/ReadyVoice';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Entitlement, Offer, PaidTier } from '@/domain/account/billing';
 import type { Billing } from '@/domain/adapters';
-import type { Entitlement, Offer, PaidTier } from '@/domain/billing';
 
 export type FakeBillingMode = 'succeed' | 'cancel' | 'fail' | 'stay_pending' | 'no_offers' | 'no_response';
 

@@ -1,6 +1,6 @@
 import { EMPTY_ACCOUNT_DATA, type AccountData, type Collection } from '@/domain/accountData';
 import type { ApiSchemas, SyncResponse, User } from '@/domain/records';
-import { applySyncPage } from '@/domain/replica';
+import { applySyncPage } from '@/domain/sync/replica';
 
 export type Records = Partial<Omit<SyncResponse, 'cursor' | 'hasMore' | 'isFullSync'>>;
 

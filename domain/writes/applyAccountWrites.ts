@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 
+import { sortVoices } from '@/domain/account/voiceOrder';
 import { removeRecords, type AccountData } from '@/domain/accountData';
-import { sortVoices } from '@/domain/voiceOrder';
 import type { WriteOf } from '@/domain/writes/writeSchema';
 
 export function applyAccountUpdate(data: AccountData, { body }: WriteOf<'updateAccount'>): AccountData {

@@ -1,8 +1,8 @@
 import { mapValues } from 'es-toolkit/object';
 
+import { willUseFreeCreation } from '@/domain/account/tiers';
 import { removeRecords, type AccountData } from '@/domain/accountData';
 import type { ApprovedPage, ChatMessage, Creation, Page, PageEdit } from '@/domain/records';
-import { willUseFreeCreation } from '@/domain/tiers';
 import type { WriteOf } from '@/domain/writes/writeSchema';
 import limits from '@/generated/limits.json';
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 
 import type { AccountData } from '@/domain/accountData';
-import { deriveActivityStates, getPlanDayKey } from '@/domain/planDays';
+import { deriveActivityStates, getPlanDayKey } from '@/domain/plan/planDays';
 import type { Activity, ActivityContent, PlanDay } from '@/domain/records';
 import type { Write } from '@/domain/writes/writeSchema';
 

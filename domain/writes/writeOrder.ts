@@ -1,5 +1,5 @@
-import { getActivityMediaKeys } from '@/domain/mediaKeys';
-import { getPlanDayKey } from '@/domain/planDays';
+import { getActivityMediaKeys } from '@/domain/media/mediaKeys';
+import { getPlanDayKey } from '@/domain/plan/planDays';
 import { isAwaitingResponse, isContentSave, type QueuedWrite } from '@/domain/writes/queuedWrite';
 import type { Write } from '@/domain/writes/writeSchema';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import demoAccounts from '@/dev/demoAccounts.json';
-import { toPlanDate } from '@/domain/planDays';
+import { toPlanDate } from '@/domain/plan/planDays';
 import limits from '@/generated/limits.json';
 
 import { captureMainScreen, captureScreen } from './captureScreen';

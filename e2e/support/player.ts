@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { toPlanDate } from '@/domain/planDays';
+import { toPlanDate } from '@/domain/plan/planDays';
+import { TAP_PAUSE_MS } from '@/domain/player/tapDebounce';
 import type { ActivityContent, Creation } from '@/domain/records';
-import { TAP_PAUSE_MS } from '@/domain/tapDebounce';
 
 import { API_URL } from './environment';
 import { expect, getButton } from './fixtures';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { PlanDayRef } from '@/domain/planDays';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { ActivityContent } from '@/domain/records';
 import type { WriteQueue } from '@/services/writeQueue';
 

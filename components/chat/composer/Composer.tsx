@@ -9,7 +9,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenColumn } from '@/components/ui/Screen';
 import limits from '@/generated/limits.json';
-import { useDictation } from '@/hooks/useDictation';
+import { useDictation } from '@/hooks/voice/useDictation';
 
 import { DictationStatus } from './DictationStatus';
 import { MessageField } from './MessageField';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { PermissionBanner } from '@/components/feedback/PermissionBanner';
-import type { Dictation } from '@/hooks/useDictation';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
+import type { Dictation } from '@/hooks/voice/useDictation';
 
 export function DictationStatus({ dictation }: { dictation: Dictation }): ReactElement | null {
     const { t } = useTranslation();

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatClockDuration } from '@/components/ui/formatDuration';
+import { formatClockDuration } from '@/components/format/formatDuration';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { Recorder } from '@/hooks/useRecorder';
+import type { Recorder } from '@/hooks/voice/useRecorder';
 
 const BAR_MIN_HEIGHT = 4;
 const BAR_MAX_HEIGHTS = [12, 20, 28, 18, 10];

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
 import { Text } from '@/components/ui/Text';
 import type { Creation } from '@/domain/records';
-import { useWorldItems } from '@/hooks/useProfiles';
+import { useWorldItems } from '@/hooks/profiles/useProfiles';
 
 export function MentionedWorldItems({ draft }: { draft: Creation }): ReactElement | null {
     const worldItems = useWorldItems(draft.profileId).filter(({ id }) =>

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { hasOutfitOffer, updatePage } from '@/domain/pageEditing';
+import { hasOutfitOffer, updatePage } from '@/domain/creations/pageEditing';
 import type { Creation, Profile } from '@/domain/records';
-import { useSavePages } from '@/hooks/useSavePages';
+import { useSavePages } from '@/hooks/creations/useSavePages';
 
 /** Offers to override the default outfit on every page whose setting needs other clothes. */
 export function OutfitOffer({ draft, profile }: { draft: Creation; profile: Profile }): ReactElement | null {

@@ -13,9 +13,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Creation, Profile } from '@/domain/records';
-import { useImageRequests } from '@/hooks/useImageRequests';
-import { useFreeCreationsLeft } from '@/hooks/useUser';
-import { useDroppedRequests } from '@/hooks/useWriteQueue';
+import { useFreeCreationsLeft } from '@/hooks/account/useUser';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useDroppedRequests } from '@/hooks/sync/useWriteQueue';
 
 import { MentionedWorldItems } from './MentionedWorldItems';
 import { OutfitOffer } from './OutfitOffer';

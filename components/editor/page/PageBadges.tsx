@@ -9,11 +9,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatDuration } from '@/components/format/formatDuration';
 import { Badge } from '@/components/ui/Badge';
-import { formatDuration } from '@/components/ui/formatDuration';
 import { Touchable } from '@/components/ui/Touchable';
-import { showsOutfit } from '@/domain/pageEditing';
-import { resolveOutfit } from '@/domain/personalization';
+import { showsOutfit } from '@/domain/creations/pageEditing';
+import { resolveOutfit } from '@/domain/creations/personalization';
 import type { Page, Profile } from '@/domain/records';
 
 import type { OpenPageSheet } from '../pageSheet';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { Page } from '@/domain/records';
-import { useInvalidTexts } from '@/hooks/useUnsavedText';
+import { useInvalidTexts } from '@/hooks/creations/useUnsavedText';
 
 /** The picture's error, and the errors of the fields that are in a closed sheet. */
 export function PageErrors({ page }: { page: Page }): ReactElement | null {

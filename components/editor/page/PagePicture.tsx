@@ -12,10 +12,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONE_CLASS_NAMES } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { hasDrawableContent } from '@/domain/pageEditing';
+import { hasDrawableContent } from '@/domain/creations/pageEditing';
 import type { Page } from '@/domain/records';
-import { useImageRequests } from '@/hooks/useImageRequests';
-import { useConnection } from '@/hooks/useSyncStatus';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
 
 import type { OpenPageSheet } from '../pageSheet';
 

@@ -9,13 +9,13 @@ import { View } from 'react-native';
 
 import { DroppedRequestBanner } from '@/components/creations/DroppedRequestBanner';
 import { Chip } from '@/components/ui/Chip';
-import { hasOutfitOffer, updatePage } from '@/domain/pageEditing';
+import { hasOutfitOffer, updatePage } from '@/domain/creations/pageEditing';
 import type { Page, Profile } from '@/domain/records';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useImageRequests } from '@/hooks/useImageRequests';
-import { useSavePages } from '@/hooks/useSavePages';
-import { useDroppedRequests } from '@/hooks/useWriteQueue';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useSavePages } from '@/hooks/creations/useSavePages';
+import { useDroppedRequests } from '@/hooks/sync/useWriteQueue';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 import type { OpenPageSheet } from '../pageSheet';
 

@@ -12,9 +12,9 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { Creation } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useImageRequests } from '@/hooks/useImageRequests';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 export function AddPageSheet({
     isOpen,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { Page } from '@/domain/records';
-import { useImageRequests } from '@/hooks/useImageRequests';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
 
 interface DrawButtonProps {
     page: Page;

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import type { Page, Profile } from '@/domain/records';
-import type { AutosavedField } from '@/hooks/useAutosavedField';
+import type { AutosavedField } from '@/hooks/creations/useAutosavedField';
 
 const MAX_SUGGESTION_COUNT = 3;
 

@@ -4,13 +4,13 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '@/components/ui/formatDuration';
+import { formatDuration } from '@/components/format/formatDuration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { movePage, PAGE_COUNT_RANGES } from '@/domain/pageEditing';
+import { movePage, PAGE_COUNT_RANGES } from '@/domain/creations/pageEditing';
 import type { Creation, Page } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useSavePages } from '@/hooks/useSavePages';
+import { useSavePages } from '@/hooks/creations/useSavePages';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
 
 import type { OpenPageSheet } from '../pageSheet';
 import { MoveButtons } from './MoveButtons';

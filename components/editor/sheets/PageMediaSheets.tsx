@@ -8,10 +8,10 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Page } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useImportMedia } from '@/hooks/useMedia';
-import { useDroppedRequests } from '@/hooks/useWriteQueue';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useImportMedia } from '@/hooks/media/useMedia';
+import { useDroppedRequests } from '@/hooks/sync/useWriteQueue';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { pickVideo } from '@/native/videoPicker';
 
 interface PageMediaSheetProps extends SheetProps {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { hasDrawableContent } from '@/domain/pageEditing';
+import { hasDrawableContent } from '@/domain/creations/pageEditing';
 import type { Page, Profile } from '@/domain/records';
-import { useAutosavedField } from '@/hooks/useAutosavedField';
+import { useAutosavedField } from '@/hooks/creations/useAutosavedField';
 
 import { DrawButton } from './DrawButton';
 import { OutfitField } from './OutfitField';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/report/ReportSheet';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { TimerDurationField } from '@/components/ui/TimerDurationField';
-import { updatePage } from '@/domain/pageEditing';
+import { updatePage } from '@/domain/creations/pageEditing';
 import type { Creation, Page, Profile } from '@/domain/records';
-import { useSavePages } from '@/hooks/useSavePages';
+import { useSavePages } from '@/hooks/creations/useSavePages';
 
 import type { OpenPageSheet, PageSheetName } from '../pageSheet';
 import { PageActionsSheet } from './PageActionsSheet';

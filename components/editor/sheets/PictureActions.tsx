@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
-import { hasDrawableContent } from '@/domain/pageEditing';
+import { hasDrawableContent } from '@/domain/creations/pageEditing';
 import type { Page } from '@/domain/records';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useImageRequests } from '@/hooks/useImageRequests';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 import type { OpenPageSheet } from '../pageSheet';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import type { Page } from '@/domain/records';
-import { useAutosavedField } from '@/hooks/useAutosavedField';
+import { useAutosavedField } from '@/hooks/creations/useAutosavedField';
 
 import { DrawButton } from './DrawButton';
 

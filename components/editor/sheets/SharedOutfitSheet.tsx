@@ -8,11 +8,11 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { createTextSchema } from '@/components/ui/createTextSchema';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { getSharedOutfit, hasDrawableContent, showsOutfit } from '@/domain/pageEditing';
+import { getSharedOutfit, hasDrawableContent, showsOutfit } from '@/domain/creations/pageEditing';
 import type { Creation, Profile } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { useImageRequests } from '@/hooks/useImageRequests';
-import { useSavePages } from '@/hooks/useSavePages';
+import { useImageRequests } from '@/hooks/creations/useImageRequests';
+import { useSavePages } from '@/hooks/creations/useSavePages';
 
 import { OutfitField } from './OutfitField';
 

@@ -8,7 +8,7 @@ import { MediaImage } from '@/components/media/MediaImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Creation } from '@/domain/records';
-import { useIsCreationSaved } from '@/hooks/useSavedOnPhone';
+import { useIsCreationSaved } from '@/hooks/media/useSavedOnPhone';
 
 import { STATUS_ICONS } from '../statusIcons';
 

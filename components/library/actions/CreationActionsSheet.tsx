@@ -17,10 +17,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Creation } from '@/domain/records';
-import { useShareLink } from '@/hooks/useShareLink';
-import { useConnection } from '@/hooks/useSyncStatus';
-import { useTier } from '@/hooks/useUser';
-import { useHasPendingWrite } from '@/hooks/useWriteQueue';
+import { useTier } from '@/hooks/account/useUser';
+import { useShareLink } from '@/hooks/sharing/useShareLink';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
+import { useHasPendingWrite } from '@/hooks/sync/useWriteQueue';
 
 import { ActionsHeader } from './ActionsHeader';
 import { SharingNotice } from './SharingNotice';

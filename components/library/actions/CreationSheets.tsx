@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PrintSheet } from '@/components/print/PrintSheet';
 import type { Creation } from '@/domain/records';
-import { useCreation } from '@/hooks/useCreations';
+import { useCreation } from '@/hooks/creations/useCreations';
 
 import { CreationActionsSheet } from './CreationActionsSheet';
 

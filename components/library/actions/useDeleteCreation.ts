@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPlanDate } from '@/components/plan/formatPlanDate';
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import type { Creation } from '@/domain/records';
-import { useActiveShares } from '@/hooks/useActiveShares';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { usePlanDays } from '@/hooks/usePlanDays';
-import { useProfile } from '@/hooks/useProfiles';
-import { useToday } from '@/hooks/useToday';
+import { useCreationActions } from '@/hooks/creations/useCreations';
+import { usePlanDays } from '@/hooks/plan/usePlanDays';
+import { useToday } from '@/hooks/plan/useToday';
+import { useProfile } from '@/hooks/profiles/useProfiles';
+import { useActiveShares } from '@/hooks/sharing/useActiveShares';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 const MAX_LISTED_DATE_COUNT = 4;

@@ -3,9 +3,9 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openCreation } from '@/components/creations/openCreation';
-import { useCreation, useCreationActions } from '@/hooks/useCreations';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useConnection } from '@/hooks/useSyncStatus';
+import { useCreation, useCreationActions } from '@/hooks/creations/useCreations';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 /** Returns a function that queues a copy. The copy opens once it has synced, unless the creator has moved on. */

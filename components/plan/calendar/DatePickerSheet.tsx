@@ -5,8 +5,8 @@ import { Calendar, type DateData } from 'react-native-calendars';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { useFirstWeekday } from '@/hooks/useFirstWeekday';
-import { useToday } from '@/hooks/useToday';
+import { useFirstWeekday } from '@/hooks/plan/useFirstWeekday';
+import { useToday } from '@/hooks/plan/useToday';
 
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-
-import { formatPlanDate } from '../formatPlanDate';
 
 /** Seven columns must fit the narrowest phone. */
 export const WEEKDAY_MAX_FONT_SCALE = 1.3;

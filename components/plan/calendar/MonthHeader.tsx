@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { listWeekDates } from '@/domain/planDates';
+import { listWeekDates } from '@/domain/plan/planDates';
 
-import { formatPlanDate } from '../formatPlanDate';
 import { WEEKDAY_MAX_FONT_SCALE } from './DayCell';
 
 /** The props that `Calendar` passes to its `customHeader`. */

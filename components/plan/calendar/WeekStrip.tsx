@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DAYS_PER_WEEK, listWeekDates, shiftDate } from '@/domain/planDates';
-import type { PlanDayRef } from '@/domain/planDays';
-import { useFirstWeekday } from '@/hooks/useFirstWeekday';
-import { useToday } from '@/hooks/useToday';
+import { DAYS_PER_WEEK, listWeekDates, shiftDate } from '@/domain/plan/planDates';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { useFirstWeekday } from '@/hooks/plan/useFirstWeekday';
+import { useToday } from '@/hooks/plan/useToday';
 
 import { DayCell } from './DayCell';
 import { usePlannedDates } from './usePlannedDates';

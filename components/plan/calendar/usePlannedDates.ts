@@ -1,4 +1,4 @@
-import { usePlanDays } from '@/hooks/usePlanDays';
+import { usePlanDays } from '@/hooks/plan/usePlanDays';
 
 /** Returns the dates on which `profileId` has at least one activity. */
 export function usePlannedDates(profileId: string): string[] {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { StackHeader } from '@/components/shell/Header';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
@@ -13,9 +14,8 @@ import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Profile } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { usePlanDay } from '@/hooks/usePlanDays';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
 
-import { formatPlanDate } from '../formatPlanDate';
 import { ActivityFields } from './ActivityFields';
 import { RecentActivities } from './RecentActivities';
 import { useActivityEditor, type EditorTarget } from './useActivityEditor';

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { usePlanDay } from '@/hooks/usePlanDays';
-import { useSelectedProfile } from '@/hooks/useProfiles';
+import { usePlanDay } from '@/hooks/plan/usePlanDays';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 
 import { useSelectedDate } from '../useSelectedDate';
 import { ActivityEditor } from './ActivityEditor';

@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
-import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/activityDraft';
+import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/plan/activityDraft';
 
 import { ChoiceOptionsField } from './ChoiceOptionsField';
 import { CreationField } from './CreationField';

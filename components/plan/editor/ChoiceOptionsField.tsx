@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
-import { EMPTY_OPTION_DRAFT } from '@/domain/activityDraft';
+import { EMPTY_OPTION_DRAFT } from '@/domain/plan/activityDraft';
 import limits from '@/generated/limits.json';
 
 import type { ActivityControl } from './activityFormSchema';

@@ -11,9 +11,9 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ActivityDraft } from '@/domain/activityDraft';
-import { listCreationCovers, type LabeledPicture } from '@/domain/activityPictures';
-import { useCreation, useCreations } from '@/hooks/useCreations';
+import type { ActivityDraft } from '@/domain/plan/activityDraft';
+import { listCreationCovers, type LabeledPicture } from '@/domain/plan/activityPictures';
+import { useCreation, useCreations } from '@/hooks/creations/useCreations';
 
 import { describeCreation } from '../describeCreation';
 import { PictureGrid } from './PictureGrid';

@@ -12,10 +12,10 @@ import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listProfilePictures } from '@/domain/activityPictures';
-import type { PhotoSelection } from '@/domain/photoSelection';
-import { useCreations } from '@/hooks/useCreations';
-import { useWorldItems } from '@/hooks/useProfiles';
+import type { PhotoSelection } from '@/domain/media/photoSelection';
+import { listProfilePictures } from '@/domain/plan/activityPictures';
+import { useCreations } from '@/hooks/creations/useCreations';
+import { useWorldItems } from '@/hooks/profiles/useProfiles';
 
 import type { ActivityControl } from './activityFormSchema';
 import { PictureGrid } from './PictureGrid';

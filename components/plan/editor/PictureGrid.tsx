@@ -7,7 +7,7 @@ import { PictureTile } from '@/components/ui/PictureTile';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { TileGrid } from '@/components/ui/TileGrid';
-import { searchPictures, type LabeledPicture } from '@/domain/activityPictures';
+import { searchPictures, type LabeledPicture } from '@/domain/plan/activityPictures';
 
 /** A sheet takes its height from its content, so the grid is paged instead of virtualized. */
 const PAGE_SIZE = 18;

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { formatTime } from '@/components/ui/formatTime';
+import { formatTime } from '@/components/format/formatTime';
 import { PictureTile } from '@/components/ui/PictureTile';
 import { Text } from '@/components/ui/Text';
-import type { PlanDayRef } from '@/domain/planDays';
-import { listRecentActivities } from '@/domain/planReuse';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { listRecentActivities } from '@/domain/plan/planReuse';
 import type { Activity } from '@/domain/records';
-import { usePlanDays } from '@/hooks/usePlanDays';
+import { usePlanDays } from '@/hooks/plan/usePlanDays';
 
 import { ActivityPicture } from '../ActivityPicture';
 

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { formatTime } from '@/components/ui/formatTime';
+import { formatTime } from '@/components/format/formatTime';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAdapters } from '@/hooks/useServices';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '@/components/ui/formatDuration';
+import { formatDuration } from '@/components/format/formatDuration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createTextSchema } from '@/components/ui/createTextSchema';
-import type { ActivityDraft, ChoiceOptionDraft } from '@/domain/activityDraft';
-import type { PhotoSelection } from '@/domain/photoSelection';
+import type { PhotoSelection } from '@/domain/media/photoSelection';
+import type { ActivityDraft, ChoiceOptionDraft } from '@/domain/plan/activityDraft';
 import limits from '@/generated/limits.json';
 
 export type ActivityControl = Control<ActivityDraft>;

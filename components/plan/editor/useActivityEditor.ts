@@ -11,13 +11,13 @@ import {
     getChangeOfPlan,
     toActivityDraft,
     type ActivityDraft,
-} from '@/domain/activityDraft';
-import type { PlanDayRef } from '@/domain/planDays';
+} from '@/domain/plan/activityDraft';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
-import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useImportActivity } from '@/hooks/useImportActivity';
-import { usePlanActions } from '@/hooks/usePlanDays';
+import { useImportActivity } from '@/hooks/plan/useImportActivity';
+import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
 import { createActivitySchema } from './activityFormSchema';

@@ -6,7 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import type { PlanDayRef } from '@/domain/planDays';
+import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
 
 import { formatDateList, useRepeatDay } from './useRepeatDay';

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { REPEAT_WEEK_MAX_COUNT } from '@/domain/planReuse';
-
-import { formatPlanDate } from '../formatPlanDate';
+import { REPEAT_WEEK_MAX_COUNT } from '@/domain/plan/planReuse';
 
 interface WeekCountStepperProps {
     weekCount: number;

@@ -6,16 +6,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getWeekday, listWeekDates } from '@/domain/planDates';
-import { SCHOOL_WEEKDAYS } from '@/domain/planReuse';
-import { useFirstWeekday } from '@/hooks/useFirstWeekday';
+import { getWeekday, listWeekDates } from '@/domain/plan/planDates';
+import { SCHOOL_WEEKDAYS } from '@/domain/plan/planReuse';
+import { useFirstWeekday } from '@/hooks/plan/useFirstWeekday';
 
 import { WEEKDAY_MAX_FONT_SCALE } from '../calendar/DayCell';
-import { formatPlanDate } from '../formatPlanDate';
 
 interface WeekdayPickerProps {
     sourceDate: string;

@@ -3,16 +3,20 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlanDayRef } from '@/domain/planDays';
-import { getReusableContent, listRepeatDates, SCHOOL_WEEKDAYS, type RepeatRule } from '@/domain/planReuse';
+import { formatPlanDate } from '@/components/format/formatPlanDate';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import {
+    getReusableContent,
+    listRepeatDates,
+    SCHOOL_WEEKDAYS,
+    type RepeatRule,
+} from '@/domain/plan/planReuse';
 import type { Activity } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { usePlanActions, usePlanDays } from '@/hooks/usePlanDays';
-import { useToday } from '@/hooks/useToday';
+import { usePlanActions, usePlanDays } from '@/hooks/plan/usePlanDays';
+import { useToday } from '@/hooks/plan/useToday';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
-
-import { formatPlanDate } from '../formatPlanDate';
 
 const NAMED_DATE_MAX_COUNT = 5;
 

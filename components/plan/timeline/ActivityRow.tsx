@@ -2,8 +2,8 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { formatTime } from '@/components/format/formatTime';
 import { Card } from '@/components/ui/Card';
-import { formatTime } from '@/components/ui/formatTime';
 import { DragHandle } from '@/components/ui/ReorderableList';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

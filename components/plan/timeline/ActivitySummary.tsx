@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDuration } from '@/components/ui/formatDuration';
-import { formatTime } from '@/components/ui/formatTime';
+import { formatDuration } from '@/components/format/formatDuration';
+import { formatTime } from '@/components/format/formatTime';
 import { Text } from '@/components/ui/Text';
-import { toClockTime } from '@/domain/clockTime';
+import { toClockTime } from '@/domain/plan/clockTime';
 import type { Activity, Creation } from '@/domain/records';
-import { useCreation } from '@/hooks/useCreations';
+import { useCreation } from '@/hooks/creations/useCreations';
 
 import { ActivityPicture } from '../ActivityPicture';
 import { describeCreation } from '../describeCreation';

@@ -4,9 +4,9 @@ import type { AnimatedRef } from 'react-native-reanimated';
 
 import { ReorderableList } from '@/components/ui/ReorderableList';
 import type { Activity, PlanDay } from '@/domain/records';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { usePlanActions } from '@/hooks/usePlanDays';
-import { useToday } from '@/hooks/useToday';
+import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useToday } from '@/hooks/plan/useToday';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 import { ActivityActionsSheet } from './ActivityActionsSheet';
 import { ActivityRow } from './ActivityRow';

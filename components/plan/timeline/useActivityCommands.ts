@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Activity, ActivityContent, PlanDay } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { usePlanActions } from '@/hooks/usePlanDays';
+import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 interface ActivityCommands {
     openEditor: (mode: 'edit' | 'replace') => void;

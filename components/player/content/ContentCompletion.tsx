@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
-import type { PlaybackContent } from '@/domain/playbackContent';
-import { useNarration } from '@/hooks/useNarration';
-import { usePlayback } from '@/hooks/usePlayback';
+import type { PlaybackContent } from '@/domain/player/playbackContent';
+import { useNarration } from '@/hooks/player/useNarration';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { CompletionSummary } from '../CompletionSummary';
 import { MainButton, UndoButton, type PlayerAction } from '../frame/PlayerButtons';

@@ -2,9 +2,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaybackContent } from '@/domain/playbackContent';
-import { INITIAL_PROGRESS } from '@/domain/playerProgress';
-import { useProgress } from '@/hooks/usePlayback';
+import type { PlaybackContent } from '@/domain/player/playbackContent';
+import { INITIAL_PROGRESS } from '@/domain/player/playerProgress';
+import { useProgress } from '@/hooks/player/usePlayback';
 
 import { ContentCompletion } from './ContentCompletion';
 import { RoutineView } from './RoutineView';

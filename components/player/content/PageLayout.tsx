@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { PlaybackPage } from '@/domain/playbackContent';
+import type { PlaybackPage } from '@/domain/player/playbackContent';
 
 import { PageVideo } from './PageVideo';
 import { PlaybackImage } from '../frame/PlaybackImage';

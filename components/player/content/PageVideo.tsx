@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlayback, usePlaybackUri } from '@/hooks/usePlayback';
+import { usePlayback, usePlaybackUri } from '@/hooks/player/usePlayback';
 
 function PlayingVideo({ uri, onEnd }: { uri: string; onEnd: () => void }): ReactElement {
     const player = useVideoPlayer(uri);

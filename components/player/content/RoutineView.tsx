@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
-import { usePageNarration, type NarrationControl } from '@/hooks/useNarration';
+import { usePageNarration, type NarrationControl } from '@/hooks/player/useNarration';
 import { playLightHaptic } from '@/native/haptics';
 
 import { PageLayout } from './PageLayout';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
-import { usePageNarration } from '@/hooks/useNarration';
-import { usePlayback } from '@/hooks/usePlayback';
+import { usePageNarration } from '@/hooks/player/useNarration';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { Carousel } from './Carousel';
 import { PageLayout } from './PageLayout';

@@ -1,4 +1,4 @@
-import type { PlaybackPage } from '@/domain/playbackContent';
+import type { PlaybackPage } from '@/domain/player/playbackContent';
 
 export interface PageViewProps {
     pages: PlaybackPage[];

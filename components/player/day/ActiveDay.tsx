@@ -4,10 +4,10 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlanDayRef } from '@/domain/planDays';
-import { isAwaitingChoice, type PlayerDay } from '@/domain/playerDay';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { isAwaitingChoice, type PlayerDay } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
-import { useNarration } from '@/hooks/useNarration';
+import { useNarration } from '@/hooks/player/useNarration';
 
 import { CurrentActivityCard } from './CurrentActivityCard';
 import { DayList } from './DayList';

@@ -9,12 +9,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTime } from '@/components/ui/formatTime';
+import { formatTime } from '@/components/format/formatTime';
 import { Icon } from '@/components/ui/Icon';
 import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { getActivityLabel, type DayRow, type RowStatus } from '@/domain/playerDay';
-import { useSpeakText } from '@/hooks/useNarration';
+import { getActivityLabel, type DayRow, type RowStatus } from '@/domain/player/playerDay';
+import { useSpeakText } from '@/hooks/player/useNarration';
 
 import { ActivityPicture } from './ActivityPicture';
 import { ActivityThumbnail } from './ActivityThumbnail';

@@ -4,7 +4,7 @@ import Triangle from 'lucide-react-native/icons/triangle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
+import { getActivityLabel, isAwaitingChoice } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
 
 import { ActivityPicture } from './ActivityPicture';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { PlayerDay } from '@/domain/playerDay';
+import type { PlayerDay } from '@/domain/player/playerDay';
 
 import { ActivityPicture } from './ActivityPicture';
 import { ActivityThumbnail } from './ActivityThumbnail';

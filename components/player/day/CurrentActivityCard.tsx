@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTime } from '@/components/ui/formatTime';
+import { formatTime } from '@/components/format/formatTime';
 import { Text } from '@/components/ui/Text';
-import { getActivityLabel, isAwaitingChoice } from '@/domain/playerDay';
+import { getActivityLabel, isAwaitingChoice } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
-import type { NarrationControl } from '@/hooks/useNarration';
-import { usePlayback } from '@/hooks/usePlayback';
+import type { NarrationControl } from '@/hooks/player/useNarration';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { ActivityThumbnail } from './ActivityThumbnail';
 import { ChoiceOptions } from './ChoiceOptions';

@@ -1,7 +1,7 @@
 import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
-import type { DayRow, PlayerDay } from '@/domain/playerDay';
+import type { DayRow, PlayerDay } from '@/domain/player/playerDay';
 
 import { ActivityRow, ROW_PICTURE_SIZE } from './ActivityRow';
 import { ChangeNotice } from './ChangeNotice';

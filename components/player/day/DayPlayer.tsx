@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
-import type { PlanDayRef } from '@/domain/planDays';
-import { getPlayerDay } from '@/domain/playerDay';
-import { useActivityCompletion } from '@/hooks/useActivityCompletion';
-import { usePlanActions, usePlanDay } from '@/hooks/usePlanDays';
-import { usePlayback } from '@/hooks/usePlayback';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { getPlayerDay } from '@/domain/player/playerDay';
+import { usePlanActions, usePlanDay } from '@/hooks/plan/usePlanDays';
+import { useActivityCompletion } from '@/hooks/player/useActivityCompletion';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { ActiveDay } from './ActiveDay';
 import { FinishedDay } from './FinishedDay';

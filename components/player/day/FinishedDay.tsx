@@ -4,10 +4,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getActivityLabel, type PlayerDay } from '@/domain/playerDay';
+import { getActivityLabel, type PlayerDay } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
-import { useNarration } from '@/hooks/useNarration';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { useNarration } from '@/hooks/player/useNarration';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
 import { CompletionSummary } from '../CompletionSummary';
 import { MessageLayout } from '../frame/MessageLayout';

@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { getActivityLabel, isAwaitingChoice, type ActivityLabel, type PlayerDay } from '@/domain/playerDay';
+import {
+    getActivityLabel,
+    isAwaitingChoice,
+    type ActivityLabel,
+    type PlayerDay,
+} from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
 
 export function joinTitles(labels: ActivityLabel[], separator = ', '): string {

@@ -1,12 +1,12 @@
-import type { PlanDayRef } from '@/domain/planDays';
-import { getProgressKey } from '@/domain/playerProgress';
+import type { PlanDayRef } from '@/domain/plan/planDays';
+import { getProgressKey } from '@/domain/player/playerProgress';
 import type { Activity, ChoiceOption } from '@/domain/records';
-import { useActivityCompletion } from '@/hooks/useActivityCompletion';
-import { useCreation } from '@/hooks/useCreations';
-import { useSpeakText } from '@/hooks/useNarration';
-import { usePlanActions } from '@/hooks/usePlanDays';
-import { usePlayback } from '@/hooks/usePlayback';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
+import { useCreation } from '@/hooks/creations/useCreations';
+import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useActivityCompletion } from '@/hooks/player/useActivityCompletion';
+import { useSpeakText } from '@/hooks/player/useNarration';
+import { usePlayback } from '@/hooks/player/usePlayback';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 import { playLightHaptic } from '@/native/haptics';
 
 export interface ActivityActions {

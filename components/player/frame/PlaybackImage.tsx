@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { MediaImage } from '@/components/media/MediaImage';
-import { usePlaybackUri } from '@/hooks/usePlayback';
+import { usePlaybackUri } from '@/hooks/player/usePlayback';
 
 type PlaybackImageProps = Omit<ComponentProps<typeof MediaImage>, 'fileUri' | 'size'>;
 

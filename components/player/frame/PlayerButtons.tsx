@@ -11,9 +11,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { createTapDebounce } from '@/domain/tapDebounce';
-import type { NarrationControl } from '@/hooks/useNarration';
-import { usePlayback } from '@/hooks/usePlayback';
+import { createTapDebounce } from '@/domain/player/tapDebounce';
+import type { NarrationControl } from '@/hooks/player/useNarration';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 const SHORT_LABEL_LENGTH = 6;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
-import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 import { FOOTER_HEIGHT, HEADER_HEIGHT, usePlayerLayout } from './usePlayerLayout';
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlayerSettings } from '@/domain/records';
-import { usePlayback } from '@/hooks/usePlayback';
+import { usePlayback } from '@/hooks/player/usePlayback';
 
 export const HEADER_HEIGHT = 84;
 export const FOOTER_HEIGHT = 112;

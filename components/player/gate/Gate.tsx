@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/feedback/ConfirmationProvider';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePlayerPin } from '@/hooks/usePlayerPin';
-import { usePlayerSessionActions } from '@/hooks/usePlayerSession';
-import { useTimeout } from '@/hooks/useTimeout';
+import { usePlayerPin } from '@/hooks/player/usePlayerPin';
+import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 
 import { GateButton } from './GateButton';
 import { PinChallenge } from './PinChallenge';

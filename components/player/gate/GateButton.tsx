@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useTimeout } from '@/hooks/useTimeout';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 
 import { HOLD_DURATION_MS, useHoldGesture } from './useHoldGesture';
 import { ProgressArc } from '../frame/ProgressArc';

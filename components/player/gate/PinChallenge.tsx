@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { PIN_LENGTH, usePlayerPin } from '@/hooks/usePlayerPin';
+import { PIN_LENGTH, usePlayerPin } from '@/hooks/player/usePlayerPin';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 import { useAdapters } from '@/hooks/useServices';
-import { useTimeout } from '@/hooks/useTimeout';
 
 import { PinPad } from './PinPad';
 import { PinResetForm } from './PinResetForm';

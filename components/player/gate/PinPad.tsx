@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { PIN_LENGTH } from '@/hooks/usePlayerPin';
+import { PIN_LENGTH } from '@/hooks/player/usePlayerPin';
 
 const KEYS = [...'1234567890'];
 

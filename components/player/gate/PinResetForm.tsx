@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
 import { getErrorCode } from '@/domain/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { usePlayerPin } from '@/hooks/usePlayerPin';
-import { useAuthActions, useSession } from '@/hooks/useSession';
+import { useAuthActions, useSession } from '@/hooks/account/useSession';
+import { usePlayerPin } from '@/hooks/player/usePlayerPin';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 export function PinResetForm({ onReset }: { onReset: () => void }): ReactElement {
     const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { GestureResponderHandlers } from 'react-native';
 
-import { useTimeout } from '@/hooks/useTimeout';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 
 export const HOLD_DURATION_MS = 3000;
 const MAX_HOLD_DISTANCE = 32;

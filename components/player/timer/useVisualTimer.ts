@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRemainingMs, toggleTimer, UNSTARTED_TIMER } from '@/domain/visualTimer';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useSpeakText } from '@/hooks/useNarration';
-import { usePlayback, useProgress } from '@/hooks/usePlayback';
+import { getRemainingMs, toggleTimer, UNSTARTED_TIMER } from '@/domain/player/visualTimer';
+import { useSpeakText } from '@/hooks/player/useNarration';
+import { usePlayback, useProgress } from '@/hooks/player/usePlayback';
+import { useCurrentTime } from '@/hooks/ui/useCurrentTime';
 import { playLightHaptic } from '@/native/haptics';
 
 const TICK_INTERVAL_MS = 250;

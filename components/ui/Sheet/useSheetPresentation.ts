@@ -2,7 +2,7 @@ import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-import { useOverlayRegistration } from '@/hooks/useOverlayRegistration';
+import { useOverlayRegistration } from '@/hooks/ui/useOverlayRegistration';
 
 interface SheetPresentation {
     sheetRef: RefObject<BottomSheetModal | null>;

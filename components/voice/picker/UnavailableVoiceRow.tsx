@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Voice } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { openPaywall } from '@/hooks/usePaywall';
+import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
 
 interface UnavailableVoiceRowProps {
     state: 'locked' | Exclude<Voice['state'], 'ready'>;

@@ -9,7 +9,7 @@ import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Voice } from '@/domain/records';
-import type { VoiceSample } from '@/hooks/useVoiceSample';
+import type { VoiceSample } from '@/hooks/voice/useVoiceSample';
 
 import { getVoiceName } from '../getVoiceName';
 

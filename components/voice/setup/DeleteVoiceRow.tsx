@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import type { Voice } from '@/domain/records';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useShowError } from '@/hooks/useErrorMessage';
-import { useAccountActions } from '@/hooks/useUser';
+import { useAccountActions } from '@/hooks/account/useUser';
+import { useConfirmation } from '@/hooks/ui/useConfirmation';
+import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 export function DeleteVoiceRow({ voice }: { voice: Voice }): ReactElement {
     const { t } = useTranslation();

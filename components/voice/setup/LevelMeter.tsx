@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import limits from '@/generated/limits.json';
-import type { Recorder } from '@/hooks/useRecorder';
+import type { Recorder } from '@/hooks/voice/useRecorder';
 
 const SECOND_INDEXES = range(limits.voiceSampleMaxSeconds);
 const MIN_BAR_HEIGHT = 4;

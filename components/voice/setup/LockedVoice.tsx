@@ -11,7 +11,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import type { Voice } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { openPaywall } from '@/hooks/usePaywall';
+import { openPaywall } from '@/hooks/billing/usePaywall';
 
 import { DeleteVoiceRow } from './DeleteVoiceRow';
 import { VoiceCard } from './VoiceCard';

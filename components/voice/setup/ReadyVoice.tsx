@@ -12,12 +12,12 @@ import { FieldError } from '@/components/ui/FieldError';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
-import { isVoiceUsedEverywhere } from '@/domain/clonedVoice';
+import { isVoiceUsedEverywhere } from '@/domain/account/clonedVoice';
 import type { Voice } from '@/domain/records';
+import { useAccountActions } from '@/hooks/account/useUser';
+import { useErrorMessage, useShowError } from '@/hooks/ui/useErrorMessage';
 import { useAccountData } from '@/hooks/useAccountData';
-import { useErrorMessage, useShowError } from '@/hooks/useErrorMessage';
-import { useAccountActions } from '@/hooks/useUser';
-import { useVoiceSample } from '@/hooks/useVoiceSample';
+import { useVoiceSample } from '@/hooks/voice/useVoiceSample';
 
 import { DeleteVoiceRow } from './DeleteVoiceRow';
 import { VoiceCard } from './VoiceCard';

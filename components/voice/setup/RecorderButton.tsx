@@ -3,10 +3,10 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatClockDuration } from '@/components/format/formatDuration';
 import { Button } from '@/components/ui/Button';
-import { formatClockDuration } from '@/components/ui/formatDuration';
-import { isSampleLongEnough } from '@/domain/clonedVoice';
-import { useConnection } from '@/hooks/useSyncStatus';
+import { isSampleLongEnough } from '@/domain/account/clonedVoice';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
 
 import type { VoiceDraft } from './useVoiceDraft';
 

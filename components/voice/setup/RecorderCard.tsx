@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatClockDuration } from '@/components/format/formatDuration';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { formatClockDuration } from '@/components/ui/formatDuration';
 import { Text } from '@/components/ui/Text';
-import { isSampleLongEnough } from '@/domain/clonedVoice';
+import { isSampleLongEnough } from '@/domain/account/clonedVoice';
 import limits from '@/generated/limits.json';
 
 import { LevelMeter } from './LevelMeter';

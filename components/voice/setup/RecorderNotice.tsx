@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { PermissionBanner } from '@/components/feedback/PermissionBanner';
 import { getErrorCode } from '@/domain/errors';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useConnection } from '@/hooks/useSyncStatus';
+import { useConnection } from '@/hooks/sync/useSyncStatus';
+import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
 import type { VoiceDraft } from './useVoiceDraft';
 

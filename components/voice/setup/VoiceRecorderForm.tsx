@@ -5,9 +5,9 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Card } from '@/components/ui/Card';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSelectedProfile } from '@/hooks/useProfiles';
-import { useVoiceSubmission } from '@/hooks/useVoiceSubmission';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useVoiceSubmission } from '@/hooks/voice/useVoiceSubmission';
 
 import { ConsentCheckbox, type ConsentState } from './ConsentCheckbox';
 import { RecorderButton } from './RecorderButton';

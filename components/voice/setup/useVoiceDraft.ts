@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import limits from '@/generated/limits.json';
-import { useRecorder, type Recorder, type Recording } from '@/hooks/useRecorder';
+import { useRecorder, type Recorder, type Recording } from '@/hooks/voice/useRecorder';
 
 export interface VoiceDraft {
     recorder: Recorder;

@@ -1,8 +1,0 @@
-import type { Voice } from '@/domain/records';
-import { sortVoices } from '@/domain/voiceOrder';
-import { useAccountData } from '@/hooks/useAccountData';
-
-/** Returns the stock voices in display order, then the cloned ones. */
-export function useVoices(): Voice[] {
-    return useAccountData(({ voices }) => sortVoices(Object.values(voices)));
-}
