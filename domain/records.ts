@@ -14,7 +14,6 @@ export type CreationStatus = ApiSchemas['CreationStatus'];
 export type RequestedType = ApiSchemas['RequestedType'];
 export type Page = ApiSchemas['Page'];
 export type PageEdit = ApiSchemas['PageEdit'];
-export type WritingHint = ApiSchemas['WritingHint'];
 export type ChatMessage = ApiSchemas['ChatMessage'];
 export type ApprovedContent = ApiSchemas['ApprovedContent'];
 export type ApprovedPage = ApiSchemas['ApprovedPage'];

@@ -8,6 +8,7 @@ import type { MediaIndex } from '@/domain/media/savedContent';
 import type { Replica } from '@/domain/sync/replica';
 import { applyQueuedWrites } from '@/domain/writes/applyWrites';
 import type { QueuedWrite } from '@/domain/writes/queuedWrite';
+import { createPaywallStore, type PaywallRequest } from '@/stores/paywallStore';
 import { createPersistedStores, type PersistedStores } from '@/stores/persistedStores';
 import { decodeReplica } from '@/stores/replicaStorage';
 import { createSessionStore, type SessionState } from '@/stores/sessionStore';
@@ -34,6 +35,7 @@ export interface Stores {
     accountData: StoreApi<AccountData>;
     connection: StoreApi<ConnectionState>;
     media: StoreApi<MediaState>;
+    paywall: StoreApi<PaywallRequest>;
     persisted: PersistedStores;
 }
 
@@ -92,6 +94,7 @@ export async function createStores(adapters: Adapters): Promise<Stores> {
             deniedKeys: new Set(),
             isStorageFull: false,
         })),
+        paywall: createPaywallStore(),
         persisted: createPersistedStores(storedEntries, adapters),
     };
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import type { PaidTier } from '@/domain/account/billing';
 import { deriveActivityStates, toPlanDate } from '@/domain/plan/planDays';
 import {
     DEFAULT_PLAYER_SETTINGS,
     type Activity,
+    type ApiSchemas,
     type ChatMessage,
     type Creation,
     type Page,
@@ -52,6 +54,16 @@ export function buildUser(overrides: Partial<User> = {}): User {
         createdAt: TIMESTAMP,
         ...overrides,
     };
+}
+
+export function buildSubscriber(tier: PaidTier, overrides: Partial<ApiSchemas['Subscription']> = {}): User {
+    const subscription = {
+        billingStore: 'google_play',
+        expiresAt: '2027-02-09T12:00:00.000Z',
+        isInGracePeriod: false,
+        ...overrides,
+    } as const;
+    return buildUser({ tier, subscription });
 }
 
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {

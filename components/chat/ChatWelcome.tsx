@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { listExampleNeeds, type ExampleNeed } from '@/domain/creations/exampleNeeds';
 import type { CreationType, Profile, RequestedType, WorldItem } from '@/domain/records';
 import { useFreeCreationsLeft } from '@/hooks/account/useUser';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useWorldItems } from '@/hooks/profiles/useProfiles';
 
 interface ChatWelcomeProps {
@@ -25,6 +25,7 @@ interface ChatWelcomeProps {
 
 export function ChatWelcome({ profile, requestedType, onSend }: ChatWelcomeProps): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const freeCreationsLeft = useFreeCreationsLeft();
     const worldItems = useWorldItems(profile.id);
     const examples = listExampleNeeds(profile.birthYear, requestedType, new Date().getFullYear());

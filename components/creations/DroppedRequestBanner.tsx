@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useCreation } from '@/hooks/creations/useCreations';
 import type { DroppedRequest } from '@/hooks/sync/useWriteQueue';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
@@ -17,6 +17,7 @@ interface DroppedRequestBannerProps {
 /** Says why the server refused a request, and offers the remedy if there is one. */
 export function DroppedRequestBanner({ request, onRetry }: DroppedRequestBannerProps): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const getErrorMessage = useErrorMessage();
     const type = useCreation(request.creationId)?.type ?? 'story';
     const { refusedPageIndex } = request;

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { Text } from '@/components/ui/Text';
 import { getDayPeriod } from '@/domain/plan/dayPeriod';
 import { useUser } from '@/hooks/account/useUser';
@@ -16,7 +15,7 @@ export function Greeting({ isNewAccount = false }: { isNewAccount?: boolean }): 
     const greeting = isNewAccount ? 'welcome' : getDayPeriod(new Date());
     return (
         <View>
-            <Text variant="secondary">{format(parseISO(today), 'EEEE, d MMMM')}</Text>
+            <Text variant="secondary">{formatPlanDate(today)}</Text>
             <Text variant="display">{t(`home.greeting.${greeting}`, { name: user?.displayName })}</Text>
         </View>
     );

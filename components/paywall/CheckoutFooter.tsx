@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LegalLinks } from '@/components/shell/LegalLinks';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +30,7 @@ export function CheckoutFooter({
     reloadOffers,
 }: CheckoutFooterProps): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const subscription = useStoreSubscription();
     const isOffline = useConnection() === 'offline';
     const { outcome, pendingRequestType, sendRequest } = checkout;

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { SCENES, type SceneName } from '@/constants/artwork';
 import limits from '@/generated/limits.json';
 import { useTier } from '@/hooks/account/useUser';
-import type { PaywallReason } from '@/hooks/billing/usePaywall';
 import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
+import type { PaywallReason } from '@/stores/paywallStore';
 
 const SCENE_NAMES: SceneName[] = ['dentist', 'park', 'pool'];
 

@@ -6,7 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SceneFan } from '@/components/feedback/SceneFan';
 import { StackHeader } from '@/components/shell/Header';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
@@ -14,6 +14,7 @@ import type { PaidTier } from '@/domain/account/billing';
 
 export function PurchaseSuccess({ tier }: { tier: PaidTier }): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const title = t('paywall.success.title', { tier: t(`paywall.tiers.${tier}`) });
 
     useEffect(() => {

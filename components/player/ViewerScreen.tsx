@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { StackHeader } from '@/components/shell/Header';
-import { navigateBack } from '@/components/shell/navigateBack';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenColumn } from '@/components/ui/Screen';
@@ -69,6 +69,7 @@ export function ViewerSkeleton(): ReactElement {
 
 export function ViewerScreen(): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const { creationId, preview } = useLocalSearchParams<{ creationId: string; preview?: string }>();
     const creation = useCreation(creationId);
     const approvedContent = usePlaybackContent(creationId);

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import type { ProfileDraft } from '@/domain/profileDraft';
 import type { Profile } from '@/domain/records';
 import { useCreations } from '@/hooks/creations/useCreations';
@@ -27,6 +27,7 @@ interface ProfileEditorState {
 /** Holds the form of `profile`, or of a new profile when it is null. */
 export function useProfileEditor(profile: Profile | null): ProfileEditorState {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const [profileId] = useState(() => profile?.id ?? randomUUID());
     const worldItems = useWorldItems(profileId);
     const creationCount = useCreations(profileId).length;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { StackHeader } from '@/components/shell/Header';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { createTextSchema } from '@/components/ui/createTextSchema';
@@ -22,6 +22,7 @@ import { showToast } from '@/native/showToast';
 
 export function AccountScreen(): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const user = useUser();
     const showError = useShowError();
     const { updateAccount } = useAccountActions();

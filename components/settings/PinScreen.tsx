@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/shell/Header';
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
@@ -20,6 +20,7 @@ const PIN_INPUT_PROPS = { secureTextEntry: true, inputMode: 'numeric', autoCompl
 
 export function PinScreen(): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const showError = useShowError();
     const requestConfirmation = useConfirmation();
     const { hasPin, setPin, removePin } = usePlayerPin();

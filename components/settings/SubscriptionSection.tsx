@@ -18,13 +18,14 @@ import { findNewestClonedVoice } from '@/domain/account/clonedVoice';
 import { hasVoiceCloning } from '@/domain/account/tiers';
 import type { User } from '@/domain/records';
 import { useAccountActions, useTier } from '@/hooks/account/useUser';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useStoreSubscription } from '@/hooks/billing/useStoreSubscription';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useVoices } from '@/hooks/voice/useVoices';
 
 export function SubscriptionSection({ user }: { user: User }): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const subscription = useStoreSubscription();
     return (
         <ListCard>

@@ -14,13 +14,14 @@ import { Avatar } from '@/components/media/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 
 import { Wordmark } from './Wordmark';
 
 export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const { top, bottom, left } = useSafeAreaInsets();
     const isClosed = useDrawerStatus() === 'closed';
     const profiles = useProfiles();

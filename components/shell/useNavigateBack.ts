@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { useSession } from '@/hooks/account/useSession';
 import { useUser } from '@/hooks/account/useUser';
 
-/** `navigateBack` for a screen that may be open without an account, when a route guard hides Home. */
+/** Returns a function that goes back or, without history, as after a launch from a link, to the start screen. */
 export function useNavigateBack(): () => void {
     const isSignedIn = useSession().status === 'signed_in';
     const user = useUser();

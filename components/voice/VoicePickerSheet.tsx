@@ -10,7 +10,7 @@ import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { hasNarration, hasVoiceCloning } from '@/domain/account/tiers';
 import { useTier } from '@/hooks/account/useUser';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { useVoices } from '@/hooks/voice/useVoices';
 import { useVoiceSample } from '@/hooks/voice/useVoiceSample';
@@ -29,6 +29,7 @@ interface VoicePickerSheetProps extends SheetProps {
 /** Closes itself after a selection. */
 export function VoicePickerSheet(props: VoicePickerSheetProps): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const tier = useTier();
     const { isOpen, onClose } = props;
 

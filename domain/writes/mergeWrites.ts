@@ -3,7 +3,7 @@ import { getTargetId } from '@/domain/writes/writeOrder';
 import type { Write } from '@/domain/writes/writeSchema';
 
 /** Returns one write with the effect of both, or null unless both save the same record. */
-export function mergeWrites(earlier: Write, later: Write): Write | null {
+function mergeWrites(earlier: Write, later: Write): Write | null {
     if (getTargetId(earlier) !== getTargetId(later)) {
         return null;
     }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canGenerateImages, getFreeCreationsLeft, willUseFreeCreation } from '@/domain/account/tiers';
 import { useEnsureAiConsent } from '@/hooks/account/useAiConsent';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useServices } from '@/hooks/useServices';
@@ -17,6 +17,7 @@ interface ImageRequests {
 /** Requests pictures after the consent and quota checks. A request that opens the Paywall resumes after the purchase. */
 export function useImageRequests(creationId: string): ImageRequests {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const { stores, creationActions } = useServices();
     const saveUnsavedTexts = useSaveUnsavedTexts(creationId);
     const ensureAiConsent = useEnsureAiConsent();

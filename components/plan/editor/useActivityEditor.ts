@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import {
     EMPTY_ACTIVITY_DRAFT,
     getChangeOfPlan,
@@ -44,6 +44,7 @@ function getInitialDraft(target: EditorTarget): ActivityDraft {
 
 export function useActivityEditor(day: PlanDayRef, target: EditorTarget): ActivityEditorState {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const [activityId] = useState(() => (target.mode === 'add' ? randomUUID() : target.activity.id));
     // Read once, because a repeated Save would otherwise cross out the replacement itself.
     const [changeOfPlan] = useState(() =>

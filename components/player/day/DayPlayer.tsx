@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
+import { formatPlanDate } from '@/components/format/formatPlanDate';
 import type { PlanDayRef } from '@/domain/plan/planDays';
 import { getPlayerDay } from '@/domain/player/playerDay';
 import { usePlanActions, usePlanDay } from '@/hooks/plan/usePlanDays';
@@ -31,7 +30,7 @@ export function DayPlayer({ dayRef, undoableActivityId }: DayPlayerProps): React
         return activity?.completedAt ? () => undoCompletion(activity.id) : undefined;
     }
 
-    const dayProps = { day, weekday: format(parseISO(dayRef.date), 'EEEE'), onUndo: getUndoHandler() };
+    const dayProps = { day, weekday: formatPlanDate(dayRef.date, 'EEEE'), onUndo: getUndoHandler() };
     return currentActivity ? (
         <ActiveDay dayRef={dayRef} activity={currentActivity} {...dayProps} />
     ) : (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Voice } from '@/domain/records';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
 
 interface UnavailableVoiceRowProps {
@@ -23,6 +23,7 @@ function openVoiceSetup(): void {
 /** The cloned voice while it cannot be selected. It leads to the screen that makes it available. */
 export function UnavailableVoiceRow({ state, onNavigate }: UnavailableVoiceRowProps): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     const requestConfirmation = useConfirmation();
     const isLocked = state === 'locked';
 

@@ -11,7 +11,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import type { Voice } from '@/domain/records';
 import limits from '@/generated/limits.json';
-import { openPaywall } from '@/hooks/billing/usePaywall';
+import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 
 import { DeleteVoiceRow } from './DeleteVoiceRow';
 import { VoiceCard } from './VoiceCard';
@@ -25,6 +25,7 @@ const STEPS = [
 /** A `voice` from a lapsed subscription can still be deleted. */
 export function LockedVoice({ voice }: { voice: Voice | null }): ReactElement {
     const { t } = useTranslation();
+    const openPaywall = useOpenPaywall();
     return (
         <>
             <ScreenScrollView>

@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -29,6 +29,7 @@ interface ReadyVoiceProps {
 
 export function ReadyVoice({ voice, onRecordAgain }: ReadyVoiceProps): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const getErrorMessage = useErrorMessage();
     const showError = useShowError();
     const { applyVoice } = useAccountActions();

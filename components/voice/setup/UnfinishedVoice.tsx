@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/shell/navigateBack';
+import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +27,7 @@ interface UnfinishedVoiceProps {
 
 export function UnfinishedVoice({ voice, onRecordAgain }: UnfinishedVoiceProps): ReactElement {
     const { t } = useTranslation();
+    const navigateBack = useNavigateBack();
     const state = voice.state === 'failed' ? 'failed' : 'processing';
     return (
         <>
