@@ -85,5 +85,5 @@ test('controls the fake store from the preview page', async ({ page, account }) 
     await app.getByRole('button', { name: 'Open menu' }).click();
     await app.getByRole('button', { name: 'Subscription' }).click();
 
-    await expect(app.getByText("Plans aren't available right now")).toBeVisible();
+    await expect(app.getByText('Plans aren’t available right now')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { Creation } from '@/domain/records';
 
+import { doubleTextSize } from './support/doubleTextSize';
 import { expect, getButton, signIn, test } from './support/fixtures';
 import {
     createLongTextRoutine,
@@ -56,17 +57,6 @@ async function expectEveryPageToPlay(page: Page, story: Creation, playedUrls: Se
         await expect.poll(() => playedUrls.size).toBe(index + 1);
         await getButton(page, 'Next page').tap();
     }
-}
-
-/** A browser has no system font scale, so this doubles each text as a phone would. */
-async function doubleTextSize(page: Page) {
-    await page.locator('[dir="auto"]').evaluateAll((elements) => {
-        for (const element of elements) {
-            const { fontSize, lineHeight } = getComputedStyle(element);
-            element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
-            element.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
-        }
-    });
 }
 
 test('unlocks one activity at a time', { tag: '@acceptance' }, async ({ page, account }) => {
@@ -144,7 +134,7 @@ test('runs a day offline with a timer, a break, a choice and a canceled activity
 
     await getButton(page, /^Start timer/).tap();
     await getButton(page, 'Break').tap();
-    await tapAfterPause(page, "I'm ready");
+    await tapAfterPause(page, 'I’m ready');
     await getButton(page, /^Start timer/).tap();
     await page.clock.fastForward(120_000);
     await expect(page.getByText('Time is up')).toBeVisible();

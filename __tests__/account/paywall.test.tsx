@@ -44,7 +44,7 @@ describe('the Paywall', () => {
 
     it('loads unavailable offers again on Retry', async () => {
         const app = await renderPaywall({ mode: 'no_offers' });
-        await screen.findByText("Plans aren't available right now");
+        await screen.findByText('Plans aren’t available right now');
         app.adapters.billing.setMode('succeed');
 
         await pressButton('Retry');
@@ -96,7 +96,7 @@ describe('the Paywall', () => {
 
     it.each([
         ['cancel', 'Purchase canceled'],
-        ['fail', "That didn't go through"],
+        ['fail', 'That didn’t go through'],
         ['stay_pending', 'Waiting for the store'],
     ] as const)('keeps the tier and explains a purchase in mode %s', async (mode, expectedTitle) => {
         const app = await renderPaywall({ mode });
@@ -137,7 +137,7 @@ describe('the Paywall', () => {
 
         await pressButton('Subscribe to Standard');
 
-        expect(await screen.findByText("The store couldn't confirm this purchase.")).toBeOnTheScreen();
+        expect(await screen.findByText('The store couldn’t confirm this purchase.')).toBeOnTheScreen();
     });
 
     it('restores a subscription from the store', async () => {
@@ -181,6 +181,6 @@ describe('the Paywall', () => {
 
         await renderPaywall({ user });
 
-        expect(await screen.findByText("Your last payment didn't go through")).toBeOnTheScreen();
+        expect(await screen.findByText('Your last payment didn’t go through')).toBeOnTheScreen();
     });
 });

@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { acceptPurchases } from '@/__tests__/support/acceptPurchases';
 import { setAppState } from '@/__tests__/support/device';
 import { buildClonedVoice, buildSubscriber, buildUser } from '@/__tests__/support/factories';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
 import { pressButton, pressControl } from '@/__tests__/support/pressControl';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+    deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
 
 describe('voice setup', () => {
-    function renderVoiceSetup(options: Parameters<typeof renderApp>[0] = {}) {
+    function renderVoiceSetup(options: RenderAppOptions = {}) {
         return renderApp({ url: '/voice', user: buildUser({ tier: 'voice' }), ...options });
     }
 
@@ -27,6 +33,32 @@ describe('voice setup', () => {
         await pressControl('checkbox', /This is my own voice/);
         await pressButton('Submit');
     }
+
+    it('keeps the audio session active when it pauses playback to record', async () => {
+        await renderVoiceSetup();
+
+        await startRecording(1);
+
+        expect(nativeAudio.players.at(-1).keepAudioSessionActive).toBe(true);
+    });
+
+    it('keeps the screen awake while it records', async () => {
+        await renderVoiceSetup();
+        jest.mocked(activateKeepAwakeAsync).mockClear();
+
+        await startRecording(1);
+
+        expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    });
+
+    it('lets the screen sleep after the recording', async () => {
+        await renderVoiceSetup();
+        jest.mocked(deactivateKeepAwake).mockClear();
+
+        await recordSample(32);
+
+        expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+    });
 
     it.each([
         [24.9, true],
@@ -110,7 +142,7 @@ describe('voice setup', () => {
         const app = await renderVoiceSetup();
         app.server.failNextRequest('POST /voices', 'lost_response');
         await submitSample();
-        await screen.findByText(/We can't reach Dayleaf/);
+        await screen.findByText(/We can’t reach Dayleaf/);
 
         await pressButton('Submit');
 
@@ -122,7 +154,7 @@ describe('voice setup', () => {
 
     it.each([
         ['ready', 'Your voice is ready'],
-        ['failed', "Let's record it again"],
+        ['failed', 'Let’s record it again'],
     ] as const)('shows the state %s after a push event', async (state, expectedTitle) => {
         const voice = buildClonedVoice({ state: 'processing' });
         const app = await renderVoiceSetup({ voices: [voice] });

@@ -98,7 +98,7 @@ describe('a new chat', () => {
         await app.restart('/create');
 
         expect(screen.getByText('A haircut')).toBeOnTheScreen();
-        expect(screen.getByText("The assistant will answer when you're back online.")).toBeOnTheScreen();
+        expect(screen.getByText('The assistant will answer when you’re back online.')).toBeOnTheScreen();
     });
 
     it('puts the composer in a view that pads itself for the keyboard', async () => {

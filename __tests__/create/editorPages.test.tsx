@@ -140,7 +140,7 @@ describe('pictures', () => {
 
     it.each([
         [422, 'safety', "This scene couldn't be drawn; try rewording."],
-        [429, 'daily_limit_exceeded', /^You have reached today's limit/],
+        [429, 'daily_limit_exceeded', /^You have reached today’s limit/],
     ])('show the reason for a %i %s', async (status, code, message) => {
         const app = await renderEditor();
         app.server.failNextRequest('POST /pages/{id}/image', { status, code });

@@ -4,6 +4,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { getCardTitles, renderActions, renderLibrary } from '@/__tests__/library/renderLibrary';
+import { TODAY } from '@/__tests__/support/clock';
 import { actAndSettle } from '@/__tests__/support/device';
 import {
     buildApprovedCreation,
@@ -16,9 +17,7 @@ import {
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
 import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { shiftDate } from '@/domain/plan/planDates';
-import { toPlanDate } from '@/domain/plan/planDays';
 
-const TODAY = toPlanDate(new Date());
 const SEARCH_LABEL = 'Search stories and routines';
 
 const story = buildApprovedCreation({ title: 'Haircut day' });
@@ -200,7 +199,7 @@ describe('Delete', () => {
 
         await pressButton('Delete');
 
-        const expectedText = `Maya's plan for: • Today • ${formatPlanDate(shiftDate(TODAY, 2))} Those`;
+        const expectedText = `Maya’s plan for: • Today • ${formatPlanDate(shiftDate(TODAY, 2))} Those`;
         expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
     });
 

@@ -5,7 +5,7 @@ import { openLink, setAppState } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildProfile, buildShare } from '@/__tests__/support/factories';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
 import { pressButton } from '@/__tests__/support/pressControl';
-import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import { API_BASE_URL } from '@/__tests__/support/testPhone';
 
 const FIRST_PAGE_TEXT = 'I sit in the big chair.';
@@ -13,7 +13,7 @@ const FIRST_PAGE_TEXT = 'I sit in the big chair.';
 const story = buildApprovedCreation({ pages: [{ text: FIRST_PAGE_TEXT, audioKey: 'narration' }, {}] });
 const share = buildShare({ creationId: story.id, token: 'token' });
 
-function renderLink(options?: Parameters<typeof renderApp>[0]): Promise<TestApp> {
+function renderLink(options?: RenderAppOptions): Promise<TestApp> {
     return renderApp({
         url: '/s/token',
         session: 'signed_out',
@@ -71,7 +71,7 @@ describe('a shared link', () => {
 
         await openLink('/s/token');
 
-        expect(await screen.findByText("We couldn't open this link")).toBeOnTheScreen();
+        expect(await screen.findByText('We couldn’t open this link')).toBeOnTheScreen();
     });
 
     it('opens its PDF in the browser', async () => {

@@ -40,7 +40,7 @@ describe('Share', () => {
 
         await pressButton('Share');
 
-        expect(screen.getByText(/shows Maya's name and likeness/)).toBeOnTheScreen();
+        expect(screen.getByText(/shows Maya’s name and likeness/)).toBeOnTheScreen();
         expect(getActiveUrls(app)).toEqual([]);
     });
 
@@ -76,13 +76,24 @@ describe('Share', () => {
         expect(getActiveUrls(app)).toHaveLength(1);
     });
 
+    it('opens no share sheet when the response arrives in Player mode', async () => {
+        const app = await renderActions(story);
+        const releaseResponse = app.server.holdResponses('POST /shares');
+        await shareLink();
+        for (const name of ['Open', 'Start Player mode', 'Got it']) await pressButton(name);
+
+        await actAndSettle(releaseResponse);
+
+        expect(app.adapters.sharing.shareLink).not.toHaveBeenCalled();
+    });
+
     it('shows a failure', async () => {
         const app = await renderActions(story);
         app.server.failNextRequest('POST /shares', 'network');
 
         await shareLink();
 
-        expect(await screen.findByText(/We can't reach Dayleaf/)).toBeOnTheScreen();
+        expect(await screen.findByText(/We can’t reach Dayleaf/)).toBeOnTheScreen();
     });
 
     it('is disabled offline, with the reason', async () => {
@@ -151,7 +162,7 @@ describe('Revoke link', () => {
 
         await revokeLink();
 
-        expect(await screen.findByText(/Dayleaf isn't available right now/)).toBeOnTheScreen();
+        expect(await screen.findByText(/Dayleaf isn’t available right now/)).toBeOnTheScreen();
     });
 });
 
@@ -207,7 +218,7 @@ describe('Print', () => {
 
         await pressButton('Make the PDF');
 
-        expect(await screen.findByText(/Dayleaf isn't available right now/)).toBeOnTheScreen();
+        expect(await screen.findByText(/Dayleaf isn’t available right now/)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Make the PDF' })).toBeEnabled();
     });
 

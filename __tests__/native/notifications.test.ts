@@ -28,8 +28,8 @@ describe('local notifications', () => {
 
         expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
             content: {
-                title: "It's time for the next activity",
-                body: "Open Dayleaf to see today's plan.",
+                title: 'It’s time for the next activity',
+                body: 'Open Dayleaf to see today’s plan.',
                 sound: true,
                 data: day,
             },

@@ -8,7 +8,7 @@ import { actAndSettle, setAppState } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildCreation, buildProfile, buildUser } from '@/__tests__/support/factories';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
-import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import type { Creation } from '@/domain/records';
 
 import {
@@ -33,7 +33,7 @@ setUpPlayerTests();
 const story = buildApprovedCreation();
 const paidUser = buildUser({ tier: 'standard' });
 
-function renderViewer(creation: Creation, options: Parameters<typeof renderApp>[0] = {}): Promise<TestApp> {
+function renderViewer(creation: Creation, options: RenderAppOptions = {}): Promise<TestApp> {
     return renderApp({
         url: `/creations/${creation.id}`,
         profiles: [buildProfile()],
@@ -145,7 +145,7 @@ describe('a routine', () => {
         const app = await renderCreationPlayer(routine);
 
         await app.pushRecords({ deletions: [{ recordType: 'creation', id: routine.id }] });
-        await pressButtons('Break', "I'm ready", 'Done');
+        await pressButtons('Break', 'I’m ready', 'Done');
 
         expect(screen.getByText('I use soap.')).toBeOnTheScreen();
     });
@@ -315,7 +315,7 @@ describe('a step timer', () => {
 
         await pressButtons('Break');
         await advanceTime(60_000);
-        await pressButtons("I'm ready");
+        await pressButtons('I’m ready');
 
         expect(screen.getByText('1:40 left')).toBeOnTheScreen();
     });
@@ -325,16 +325,16 @@ describe('Break', () => {
     it('says each request aloud', async () => {
         await renderCreationPlayer(story);
 
-        await pressButtons('Break', 'I need help', "I'm ready");
+        await pressButtons('Break', 'I need help', 'I’m ready');
 
-        expect(getSpokenTexts()).toEqual(['I need a break', 'I need help', "I'm ready"]);
+        expect(getSpokenTexts()).toEqual(['I need a break', 'I need help', 'I’m ready']);
     });
 
     it('does not interrupt "I\'m ready" with narration', async () => {
         jest.mocked(Speech.speak).mockImplementation(() => undefined);
         await renderCreationPlayer(story, { user: paidUser });
 
-        await pressButtons('Break', "I'm ready");
+        await pressButtons('Break', 'I’m ready');
 
         expect(getPlayingAudioUris()).toEqual([]);
     });

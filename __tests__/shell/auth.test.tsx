@@ -59,7 +59,7 @@ describe('sign-in', () => {
 
         await pressButton('Sign in');
 
-        expect(await screen.findByRole('alert')).toHaveTextContent(/We can't reach Dayleaf/);
+        expect(await screen.findByRole('alert')).toHaveTextContent(/We can’t reach Dayleaf/);
     });
 
     it.each(unreachableFaults)('is still signed out after the fault %j and a restart', async (fault) => {

@@ -100,12 +100,22 @@ describe('sign-out', () => {
         expect(screen.getByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
     });
 
+    it('closes its dialog when the session expires first', async () => {
+        const app = await renderApp({ profiles });
+        await openConfirmation();
+
+        app.server.revokeSessions();
+        await app.pushRecords({});
+
+        expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+    });
+
     it('warns about an unsent write', async () => {
         await renderUnsentWrite();
 
         await openConfirmation();
 
-        expect(screen.getByText(/1 change hasn't been sent yet and will be lost/)).toBeOnTheScreen();
+        expect(screen.getByText(/1 change hasn’t been sent yet and will be lost/)).toBeOnTheScreen();
     });
 
     it('keeps an unsent write when it is canceled', async () => {
@@ -114,11 +124,28 @@ describe('sign-out', () => {
 
         await pressButton('Cancel');
 
-        expect(screen.getByRole('button', { name: "Edit Mia's profile" })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Edit Mia’s profile' })).toBeOnTheScreen();
     });
 });
 
 describe('the connection banner', () => {
+    it.each([
+        '/create',
+        '/library',
+        '/plan',
+        '/profiles/new',
+        '/activities/new',
+        '/creations/story/edit',
+        '/settings',
+        '/settings/account',
+        '/settings/privacy',
+        '/voice',
+    ])('is shown offline on %s, which can queue a write', async (url) => {
+        await renderApp({ url, profiles, creations: [buildCreation({ id: 'story' })], isOnline: false });
+
+        expect(screen.getByText('Waiting for connection.')).toBeOnTheScreen();
+    });
+
     it('counts the queued writes', async () => {
         await renderUnsentWrite();
 
@@ -148,7 +175,7 @@ describe('a write that the server rejected', () => {
         await renderFailedWriteSheet();
 
         expect(screen.getByLabelText('Unsaved changes')).toHaveTextContent(
-            /Mia.*Something in this change isn't allowed/,
+            /Mia.*Something in this change isn’t allowed/,
         );
     });
 
