@@ -19,7 +19,7 @@ export function ActivityPicture({ activity, className }: ActivityPictureProps): 
         return (
             <MediaImage
                 mediaKey={imageKey}
-                placeholder={{ icon: Sun, tone: 'warning' }}
+                placeholder={{ icon: Sun, tone: 'accent' }}
                 className={className}
             />
         );

@@ -1,23 +1,17 @@
-import { cn } from 'heroui-native/utils';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatPlanDate } from '@/components/format/formatPlanDate';
-import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { getDayOffset } from '@/domain/plan/planDates';
-import { getPlanDayKey } from '@/domain/plan/planDays';
-import type { Activity } from '@/domain/records';
+import { DAYS_PER_WEEK, getDayOffset, shiftDate } from '@/domain/plan/planDates';
 import { useToday } from '@/hooks/plan/useToday';
 
-import { DatePickerSheet } from './calendar/DatePickerSheet';
 import type { DateSelectionProps } from './calendar/WeekStrip';
-import { DayMenu } from './DayMenu';
-
-/** Below this width, "Tomorrow" and "September" do not fit on one line. */
-const COMPACT_WIDTH = 390;
 
 const RELATIVE_DAY_NAMES: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
     [-1]: 'yesterday',
@@ -25,36 +19,43 @@ const RELATIVE_DAY_NAMES: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
     1: 'tomorrow',
 };
 
-export function DayHeader({
-    day,
-    activities,
-    onSelect,
-}: DateSelectionProps & { activities: Activity[] }): ReactElement {
+interface DayHeaderProps extends DateSelectionProps {
+    onOpenDatePicker: () => void;
+}
+
+export function DayHeader({ day: { date }, onSelect, onOpenDatePicker }: DayHeaderProps): ReactElement {
     const { t } = useTranslation();
-    const { width, fontScale } = useWindowDimensions();
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const relativeDayName = RELATIVE_DAY_NAMES[getDayOffset(day.date, useToday())];
-    const isCompact = width / fontScale < COMPACT_WIDTH;
-    const month = formatPlanDate(day.date, isCompact ? 'MMM' : 'MMMM');
+    const relativeDayName = RELATIVE_DAY_NAMES[getDayOffset(date, useToday())];
+    const month = formatPlanDate(date, 'MMMM yyyy');
 
     return (
-        <View className="flex-row flex-wrap items-center gap-x-1 pb-1.5">
-            <Text variant="display" className={cn('grow', isCompact && 'text-2xl')}>
-                {relativeDayName ? t(`plan.${relativeDayName}`) : formatPlanDate(day.date, 'EEE d')}
-            </Text>
-            <Chip
-                icon={CalendarIcon}
-                label={month}
-                accessibilityLabel={t('plan.calendar.open', { month })}
-                onPress={() => setIsPickerOpen(true)}
-            />
-            {activities.length > 0 && <DayMenu key={getPlanDayKey(day)} day={day} activities={activities} />}
-            <DatePickerSheet
-                isOpen={isPickerOpen}
-                onClose={() => setIsPickerOpen(false)}
-                day={day}
-                onSelect={onSelect}
-            />
+        <View className="flex-row flex-wrap items-center justify-between gap-1 pt-1 pb-2.5">
+            <View>
+                <Text variant="secondary">{month}</Text>
+                <Text variant="display" className="narrow:text-2xl">
+                    {relativeDayName ? t(`plan.${relativeDayName}`) : formatPlanDate(date, 'EEE d')}
+                </Text>
+            </View>
+            <View className="flex-row rounded-full border border-border bg-surface">
+                <IconButton
+                    icon={ChevronLeft}
+                    iconSize={20}
+                    accessibilityLabel={t('plan.calendar.previousWeek')}
+                    onPress={() => onSelect(shiftDate(date, -DAYS_PER_WEEK))}
+                />
+                <IconButton
+                    icon={CalendarIcon}
+                    iconSize={20}
+                    accessibilityLabel={t('plan.calendar.open', { month })}
+                    onPress={onOpenDatePicker}
+                />
+                <IconButton
+                    icon={ChevronRight}
+                    iconSize={20}
+                    accessibilityLabel={t('plan.calendar.nextWeek')}
+                    onPress={() => onSelect(shiftDate(date, DAYS_PER_WEEK))}
+                />
+            </View>
         </View>
     );
 }

@@ -1,12 +1,9 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { PrintSheet } from '@/components/print/PrintSheet';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { Button } from '@/components/ui/Button';
 import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
 import { getPlanDayPath } from '@/services/writeRequests';
@@ -21,15 +18,13 @@ export function DayMenu({ day, activities }: { day: PlanDayRef; activities: Acti
 
     return (
         <>
-            <Touchable
-                aria-label={t('plan.day.options')}
+            <Button
+                variant="ghost"
+                size="small"
+                label={t('plan.day.options')}
                 onPress={() => setOpenSheet('actions')}
-                className="-mr-1 p-1"
-            >
-                <View className="size-10 items-center justify-center rounded-full border border-border bg-surface">
-                    <Icon icon={Ellipsis} />
-                </View>
-            </Touchable>
+                className="-mr-4"
+            />
             <DayActionsSheet
                 isOpen={openSheet === 'actions'}
                 onClose={closeSheet}

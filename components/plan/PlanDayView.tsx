@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -12,6 +12,7 @@ import { getPlanDayKey } from '@/domain/plan/planDays';
 import type { Profile } from '@/domain/records';
 import { usePlanDay } from '@/hooks/plan/usePlanDays';
 
+import { DatePickerSheet } from './calendar/DatePickerSheet';
 import { WeekStrip } from './calendar/WeekStrip';
 import { DayHeader } from './DayHeader';
 import { DayStatusRow } from './DayStatusRow';
@@ -27,15 +28,16 @@ export function PlanDayView({ profile }: { profile: Profile }): ReactElement {
     const { date, selectDate } = useSelectedDate();
     const planDay = usePlanDay(profile.id, date);
     const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+    const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
     const day = { profileId: profile.id, date };
     const isEmpty = planDay === null || planDay.activities.length === 0;
     const hasTwoColumns = width > height && width >= TWO_COLUMN_MIN_WIDTH;
 
+    // Rotation moves the header and the footer to another column, which remounts them. They hold no state.
     const header = (
         <View>
-            <DayHeader day={day} activities={planDay?.activities ?? []} onSelect={selectDate} />
+            <DayHeader day={day} onSelect={selectDate} onOpenDatePicker={() => setIsDatePickerOpen(true)} />
             <WeekStrip day={day} onSelect={selectDate} />
-            <DayStatusRow day={day} onSelect={selectDate} />
         </View>
     );
     const footer = <PlanFooter day={day} isEmpty={isEmpty} />;
@@ -61,18 +63,27 @@ export function PlanDayView({ profile }: { profile: Profile }): ReactElement {
                             picture={
                                 <SceneFan
                                     scenes={['teeth', 'park', 'school']}
-                                    height={Math.min(150, height / 6)}
+                                    height={Math.max(96, height / 5.5)}
                                 />
                             }
                             title={t('plan.empty.title')}
                             message={t('plan.empty.message', { name: profile.name })}
                         />
                     ) : (
-                        <Timeline key={getPlanDayKey(day)} planDay={planDay} scrollViewRef={scrollViewRef} />
+                        <Fragment key={getPlanDayKey(day)}>
+                            <DayStatusRow planDay={planDay} />
+                            <Timeline planDay={planDay} scrollViewRef={scrollViewRef} />
+                        </Fragment>
                     )}
                 </ScreenScrollView>
                 {!hasTwoColumns && footer}
             </View>
+            <DatePickerSheet
+                isOpen={isDatePickerOpen}
+                onClose={() => setIsDatePickerOpen(false)}
+                day={day}
+                onSelect={selectDate}
+            />
         </View>
     );
 }

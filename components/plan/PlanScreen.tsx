@@ -23,7 +23,7 @@ export function PlanScreen(): ReactElement {
 function PlanSkeleton(): ReactElement {
     return (
         <Skeleton className="gap-3">
-            <SkeletonBlock className="h-10 w-1/3" />
+            <SkeletonBlock className="h-14 w-1/3" />
             <SkeletonBlock className="mb-6 h-16" />
             <SkeletonBlock className="ml-12 h-18" />
             <SkeletonBlock className="ml-12 h-18" />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '@/components/format/formatDuration';
 import { ListRow } from '@/components/ui/ListRow';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { movePage, PAGE_COUNT_RANGES } from '@/domain/creations/pageEditing';
 import type { Creation, Page } from '@/domain/records';
@@ -13,7 +14,6 @@ import { useSavePages } from '@/hooks/creations/useSavePages';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
 
 import type { OpenPageSheet } from '../pageSheet';
-import { MoveButtons } from './MoveButtons';
 import { PictureActions } from './PictureActions';
 
 interface PageActionsSheetProps extends SheetProps {

@@ -57,7 +57,7 @@ export function PageVideoSheet({ isOpen, onClose, page }: PageMediaSheetProps): 
             onClose={onClose}
             title={t(hasVideo ? 'editor.actions.changeVideo' : 'editor.actions.addVideo')}
         >
-            <Text variant="secondary">{t('editor.video.message', limits)}</Text>
+            <Text className="text-muted">{t('editor.video.message', limits)}</Text>
             <MediaSourceList
                 cameraLabel={t('editor.video.record')}
                 pickFile={pickVideo}

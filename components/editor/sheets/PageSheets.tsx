@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportSheet } from '@/components/report/ReportSheet';
-import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { TimerDurationField } from '@/components/ui/TimerDurationField';
+import type { SheetProps } from '@/components/ui/Sheet';
+import { TimerSheet } from '@/components/ui/TimerSheet';
 import { updatePage } from '@/domain/creations/pageEditing';
 import type { Creation, Page, Profile } from '@/domain/records';
 import { useSavePages } from '@/hooks/creations/useSavePages';
@@ -62,9 +62,7 @@ export function PageSheets({
             />
             <PagePhotoSheet {...getSheetProps('photo')} page={page} />
             <PageVideoSheet {...getSheetProps('video')} page={page} />
-            <Sheet {...getSheetProps('timer')} title={pageProps.pageLabel}>
-                <TimerDurationField timerSeconds={page.timerSeconds} onChange={saveTimer} />
-            </Sheet>
+            <TimerSheet {...getSheetProps('timer')} timerSeconds={page.timerSeconds} onSelect={saveTimer} />
             <ReportSheet
                 key={page.id}
                 {...getSheetProps('report')}

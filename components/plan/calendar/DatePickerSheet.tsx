@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/plan/useToday';
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 import { usePlannedDates } from './usePlannedDates';
+import { useWeekRowStyle } from './useWeekRowStyle';
 import type { DateSelectionProps } from './WeekStrip';
 
 /** `Calendar` reads its theme once, so the colors come from our own header and cells, which follow dark mode. */
@@ -25,6 +26,7 @@ export function DatePickerSheet({
     const { t } = useTranslation();
     const today = useToday();
     const firstWeekday = useFirstWeekday();
+    const rowStyle = useWeekRowStyle();
     const plannedMarks = Object.fromEntries(
         usePlannedDates(day.profileId).map((date) => [date, { marked: true }]),
     );
@@ -45,7 +47,7 @@ export function DatePickerSheet({
                 customHeader={MonthHeader}
                 dayComponent={CalendarDay}
                 theme={CALENDAR_THEME}
-                style={styles.calendar}
+                style={[styles.calendar, rowStyle]}
             />
             <Button
                 variant="secondary"
@@ -77,4 +79,4 @@ function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): React
 }
 
 // The height of six weeks keeps the month buttons in one position from month to month.
-const styles = StyleSheet.create({ calendar: { minHeight: 376 } });
+const styles = StyleSheet.create({ calendar: { minHeight: 376, paddingLeft: 0, paddingRight: 0 } });

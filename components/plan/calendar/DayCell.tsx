@@ -36,34 +36,39 @@ export function DayCell({
             aria-checked={isSelected}
             aria-label={isPlanned ? t('plan.calendar.plannedDate', { date: label }) : label}
             onPress={onPress}
-            className={cn(
-                'min-h-12 w-full max-w-14 items-center justify-center rounded-[20px] pt-2 pb-1.5',
-                isToday && 'bg-accent-soft',
-                isSelected && 'bg-accent',
-            )}
+            testID="weekday-cell"
+            className="w-full items-center px-px"
         >
-            {hasWeekdayLabel && (
+            <View
+                className={cn(
+                    'min-h-12 w-full max-w-14 items-center justify-center rounded-[20px] pt-2 pb-1.5 narrow:max-w-10',
+                    isToday && 'bg-accent-soft',
+                    isSelected && 'bg-accent',
+                )}
+            >
+                {hasWeekdayLabel && (
+                    <Text
+                        variant="caption"
+                        maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
+                        className={textClassName}
+                    >
+                        {formatPlanDate(date, 'EEE')}
+                    </Text>
+                )}
                 <Text
-                    variant="caption"
+                    variant={hasWeekdayLabel ? 'heading' : 'label'}
                     maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
                     className={textClassName}
                 >
-                    {formatPlanDate(date, 'EEE')}
+                    {formatPlanDate(date, 'd')}
                 </Text>
-            )}
-            <Text
-                variant={hasWeekdayLabel ? 'heading' : 'label'}
-                maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
-                className={textClassName}
-            >
-                {formatPlanDate(date, 'd')}
-            </Text>
-            <View
-                className={cn(
-                    'size-1.25 rounded-full',
-                    isPlanned && (isSelected ? 'bg-accent-foreground' : 'bg-accent'),
-                )}
-            />
+                <View
+                    className={cn(
+                        'size-1.25 rounded-full',
+                        isPlanned && (isSelected ? 'bg-accent-foreground' : 'bg-accent'),
+                    )}
+                />
+            </View>
         </Touchable>
     );
 }

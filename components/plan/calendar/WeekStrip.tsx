@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/plan/useToday';
 
 import { DayCell } from './DayCell';
 import { usePlannedDates } from './usePlannedDates';
+import { useWeekRowStyle } from './useWeekRowStyle';
 
 const SWIPE_DISTANCE = 32;
 
@@ -22,6 +23,7 @@ export function WeekStrip({ day, onSelect }: DateSelectionProps): ReactElement {
     const today = useToday();
     const plannedDates = usePlannedDates(day.profileId);
     const dates = listWeekDates(day.date, useFirstWeekday());
+    const rowStyle = useWeekRowStyle();
 
     const swipeGesture = Gesture.Pan()
         .runOnJS(true)
@@ -32,9 +34,9 @@ export function WeekStrip({ day, onSelect }: DateSelectionProps): ReactElement {
 
     return (
         <GestureDetector gesture={swipeGesture}>
-            <View collapsable={false} className="flex-row gap-0.5">
+            <View collapsable={false} className="flex-row" style={rowStyle}>
                 {dates.map((date) => (
-                    <View key={date} className="flex-1 items-center">
+                    <View key={date} className="flex-1">
                         <DayCell
                             hasWeekdayLabel
                             date={date}

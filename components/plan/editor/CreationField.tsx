@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { cn } from 'heroui-native/utils';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +42,11 @@ export function CreationField({ form: { control, setValue }, profileId }: Creati
         setIsSheetOpen(false);
     }
 
+    function openCreateTab(): void {
+        setIsSheetOpen(false);
+        router.dismissTo('/create');
+    }
+
     return (
         <View className="gap-1.5">
             <Card className={cn('py-1', error && 'border border-danger')}>
@@ -57,7 +64,7 @@ export function CreationField({ form: { control, setValue }, profileId }: Creati
                 onClose={() => setIsSheetOpen(false)}
                 title={t('plan.editor.chooseCreation')}
             >
-                <ApprovedCreations profileId={profileId} onSelect={linkCreation} />
+                <ApprovedCreations profileId={profileId} onSelect={linkCreation} onCreate={openCreateTab} />
             </Sheet>
         </View>
     );
@@ -66,9 +73,11 @@ export function CreationField({ form: { control, setValue }, profileId }: Creati
 function ApprovedCreations({
     profileId,
     onSelect,
+    onCreate,
 }: {
     profileId: string;
     onSelect: (cover: LabeledPicture) => void;
+    onCreate: () => void;
 }): ReactElement {
     const { t } = useTranslation();
     const creations = useCreations(profileId);
@@ -80,6 +89,7 @@ function ApprovedCreations({
             picture={<SceneFan height={110} />}
             title={t('plan.editor.noCreationsTitle')}
             message={t('plan.editor.noCreationsMessage')}
+            action={{ icon: Sparkles, label: t('home.create'), onPress: onCreate }}
         />
     );
 }

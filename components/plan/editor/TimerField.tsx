@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '@/components/format/formatDuration';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { TimerDurationField } from '@/components/ui/TimerDurationField';
+import { TimerSheet } from '@/components/ui/TimerSheet';
 
 import type { ActivityControl } from './activityFormSchema';
 
@@ -26,19 +24,17 @@ export function TimerField({ control }: { control: ActivityControl }): ReactElem
             <ListRow
                 hasChevron
                 icon={Timer}
-                tone="success"
+                tone="accent"
                 title={t('common.timer')}
                 value={timerSeconds ? formatDuration(timerSeconds, t) : t('common.noTimer')}
                 onPress={() => setIsSheetOpen(true)}
             />
-            <Sheet
+            <TimerSheet
                 isOpen={isSheetOpen}
                 onClose={() => setIsSheetOpen(false)}
-                title={t('plan.editor.timerTitle')}
-            >
-                <TimerDurationField timerSeconds={timerSeconds} onChange={selectDuration} />
-                <Text variant="secondary">{t('plan.editor.timerDescription')}</Text>
-            </Sheet>
+                timerSeconds={timerSeconds}
+                onSelect={selectDuration}
+            />
         </>
     );
 }

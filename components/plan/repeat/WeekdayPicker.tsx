@@ -16,6 +16,7 @@ import { SCHOOL_WEEKDAYS } from '@/domain/plan/planReuse';
 import { useFirstWeekday } from '@/hooks/plan/useFirstWeekday';
 
 import { WEEKDAY_MAX_FONT_SCALE } from '../calendar/DayCell';
+import { useWeekRowStyle } from '../calendar/useWeekRowStyle';
 
 interface WeekdayPickerProps {
     sourceDate: string;
@@ -26,6 +27,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ sourceDate, weekdays, onChange }: WeekdayPickerProps): ReactElement {
     const { t } = useTranslation();
     const weekDates = listWeekDates(sourceDate, useFirstWeekday());
+    const rowStyle = useWeekRowStyle();
     const presets = [
         { value: SCHOOL_WEEKDAYS, label: t('plan.repeat.schoolWeek') },
         { value: weekDates.map(getWeekday), label: t('plan.repeat.everyDay') },
@@ -44,34 +46,38 @@ export function WeekdayPicker({ sourceDate, weekdays, onChange }: WeekdayPickerP
                 value={selectedPreset?.value ?? weekdays}
                 onChange={onChange}
             />
-            <View className="flex-row gap-1">
+            <View className="flex-row" style={rowStyle}>
                 {weekDates.map((date) => {
                     const isSelected = weekdays.includes(getWeekday(date));
                     return (
                         <Touchable
                             key={date}
                             role="checkbox"
-                            hitSlop={2}
+                            testID="weekday-cell"
                             aria-checked={isSelected}
                             aria-label={formatPlanDate(date, 'EEEE')}
                             onPress={() => onChange(xor(weekdays, [getWeekday(date)]))}
-                            className={cn(
-                                'flex-1 items-center gap-1 rounded-2xl border py-2.5',
-                                isSelected ? 'border-accent bg-accent-soft' : 'border-border',
-                            )}
+                            className="flex-1 px-0.5"
                         >
-                            <Text
-                                variant="caption"
-                                maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
-                                className={cn('font-medium', isSelected && 'text-accent')}
+                            <View
+                                className={cn(
+                                    'items-center gap-1 rounded-2xl border py-2.5',
+                                    isSelected ? 'border-accent bg-accent-soft' : 'border-border',
+                                )}
                             >
-                                {formatPlanDate(date, 'EEE')}
-                            </Text>
-                            <Icon
-                                icon={isSelected ? Check : Plus}
-                                color={isSelected ? 'accent' : 'muted'}
-                                size={16}
-                            />
+                                <Text
+                                    variant="caption"
+                                    maxFontSizeMultiplier={WEEKDAY_MAX_FONT_SCALE}
+                                    className={cn('font-medium', isSelected && 'text-accent')}
+                                >
+                                    {formatPlanDate(date, 'EEE')}
+                                </Text>
+                                <Icon
+                                    icon={isSelected ? Check : Plus}
+                                    color={isSelected ? 'accent' : 'muted'}
+                                    size={16}
+                                />
+                            </View>
                         </Touchable>
                     );
                 })}

@@ -1,6 +1,4 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { Activity, PlanDay } from '@/domain/records';
 
@@ -42,8 +41,9 @@ export function ActivityActionsSheet({
             isOpen={isOpen}
             onClose={onClose}
             title={activity.title}
-            header={<ActivitySummary activity={activity} />}
+            header={<ActivitySummary isSheetHeader activity={activity} />}
         >
+            <MoveButtons index={order} itemCount={planDay.activities.length} onMove={moveActivity} />
             <List>
                 {isCompleted && (
                     <ListRow
@@ -62,12 +62,6 @@ export function ActivityActionsSheet({
                     />
                 )}
                 <ListRow icon={Pencil} title={t('common.edit')} onPress={() => openEditor('edit')} />
-                {order > 0 && (
-                    <ListRow icon={ArrowUp} title={t('common.moveUp')} onPress={() => moveActivity(-1)} />
-                )}
-                {order < planDay.activities.length - 1 && (
-                    <ListRow icon={ArrowDown} title={t('common.moveDown')} onPress={() => moveActivity(1)} />
-                )}
                 {!isCompleted && (
                     <ListRow
                         icon={ArrowLeftRight}

@@ -43,9 +43,11 @@ function listDetails(activity: Activity, creation: Creation | null, t: TFunction
 export function ActivitySummary({
     activity,
     isNow = false,
+    isSheetHeader = false,
 }: {
     activity: Activity;
     isNow?: boolean;
+    isSheetHeader?: boolean;
 }): ReactElement {
     const { t } = useTranslation();
     const creation = useCreation(activity.creationId);
@@ -54,16 +56,20 @@ export function ActivitySummary({
     const details = compact([isNow && t('plan.status.now'), ...listDetails(activity, creation, t)]);
 
     return (
-        <View className="flex-row items-center gap-3">
+        <View className={cn('flex-row items-center gap-3', isSheetHeader && 'pt-1.5')}>
             <ActivityPicture
                 activity={activity}
-                className={cn('size-14 rounded-2xl', isCanceled && 'opacity-40')}
+                className={cn(
+                    'size-14 rounded-2xl',
+                    isSheetHeader && 'size-18 narrow:size-14',
+                    isCanceled && 'opacity-40',
+                )}
             />
             <View className="flex-1">
                 <Text
-                    variant="label"
+                    variant={isSheetHeader ? 'title' : 'label'}
                     numberOfLines={2}
-                    className={cn('leading-5', isCanceled && 'text-muted line-through')}
+                    className={cn(!isSheetHeader && 'leading-5', isCanceled && 'text-muted line-through')}
                 >
                     {title}
                 </Text>

@@ -8,7 +8,7 @@ import { useShowError } from '@/hooks/ui/useErrorMessage';
 
 interface ActivityCommands {
     openEditor: (mode: 'edit' | 'replace') => void;
-    moveActivity: (offset: number) => void;
+    moveActivity: (targetIndex: number) => void;
     markNotDone: () => void;
     updateActivity: (changes: Partial<ActivityContent>) => void;
     confirmDeletion: () => Promise<void>;
@@ -30,10 +30,10 @@ export function useActivityCommands(
             closeSheet();
             router.navigate({ pathname: `/activities/${activity.id}`, params: { date: planDay.date, mode } });
         },
-        moveActivity(offset) {
+        moveActivity(targetIndex) {
             closeSheet();
             const activityIds = planDay.activities.map(({ id }) => id).filter((id) => id !== activity.id);
-            activityIds.splice(activity.order + offset, 0, activity.id);
+            activityIds.splice(targetIndex, 0, activity.id);
             actions.reorderActivities(planDay, activityIds).catch(showError);
         },
         markNotDone() {
