@@ -6,6 +6,11 @@
 @source './components';
 @source './providers';
 
+/* Window size classes: the narrowest phones, a phone in landscape, and a tablet. */
+@custom-variant narrow (@media (width < 360px));
+@custom-variant short (@media (height < 500px) and (width >= 560px));
+@custom-variant tablet (@media (height >= 600px) and (width >= 672px));
+
 @theme {
     /* React Native selects a weight by font family, so each weight utility names one. */
     --font-normal: 'Lexend_400Regular';

@@ -33,14 +33,16 @@ export function AuthForm({
     return (
         <Screen>
             <StackHeader onDismiss={onBack} />
-            <ScreenScrollView>
-                <View className="gap-2 pb-2">
-                    <Text variant="display">{title}</Text>
+            <ScreenScrollView className="short:gap-2 tablet:max-w-md tablet:justify-center">
+                <View className="gap-2 pb-2 short:gap-0 short:pb-0">
+                    <Text variant="display" className="short:text-xl">
+                        {title}
+                    </Text>
                     <Text className="text-muted">{message}</Text>
                 </View>
                 {children}
             </ScreenScrollView>
-            <ScreenFooter>
+            <ScreenFooter className="tablet:max-w-md">
                 {request.error && <RequestErrorBanner error={request.error} onRetry={onSubmit} />}
                 <Button label={submitLabel} isBusy={request.isPending} onPress={onSubmit} />
             </ScreenFooter>

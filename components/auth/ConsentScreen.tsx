@@ -27,7 +27,7 @@ export function ConsentScreen(): ReactElement {
 
     return (
         <Screen>
-            <ScreenScrollView className="pt-3">
+            <ScreenScrollView className="pt-3 tablet:justify-center">
                 <Wordmark />
                 <View className="gap-1 pt-2">
                     <Text variant="display">{t('auth.consent.title')}</Text>
@@ -41,12 +41,17 @@ export function ConsentScreen(): ReactElement {
                     <Text variant="secondary">{t('auth.consent.aiOptional')}</Text>
                 </NoticeCard>
             </ScreenScrollView>
-            <ScreenFooter>
-                <Button label={t('auth.consent.accept')} onPress={() => submitConsent(true)} />
+            <ScreenFooter className="short:flex-row">
+                <Button
+                    label={t('auth.consent.accept')}
+                    onPress={() => submitConsent(true)}
+                    className="short:flex-1"
+                />
                 <Button
                     variant="secondary"
                     label={t('auth.consent.decline')}
                     onPress={() => submitConsent(false)}
+                    className="short:flex-1"
                 />
             </ScreenFooter>
         </Screen>

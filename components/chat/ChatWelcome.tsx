@@ -83,11 +83,13 @@ function ProfilePortraits({
     const [leftItem, rightItem] = worldItems;
     return (
         <View className="flex-row items-end">
-            {leftItem && <Avatar mediaKey={leftItem.photoKeys[0]} className="-mr-4 size-18" />}
+            {leftItem && <Avatar mediaKey={leftItem.photoKeys[0]} className="-mr-4 size-18 tablet:size-28" />}
             <View className="z-10 rounded-full bg-surface p-1.25 shadow-surface">
-                <Avatar mediaKey={profile.photoKey} className="size-26" />
+                <Avatar mediaKey={profile.photoKey} className="size-26 tablet:size-40" />
             </View>
-            {rightItem && <Avatar mediaKey={rightItem.photoKeys[0]} className="-ml-4 size-18" />}
+            {rightItem && (
+                <Avatar mediaKey={rightItem.photoKeys[0]} className="-ml-4 size-18 tablet:size-28" />
+            )}
         </View>
     );
 }

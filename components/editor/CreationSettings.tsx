@@ -46,7 +46,7 @@ export function CreationSettings({
     }
 
     return (
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="flex-row flex-wrap gap-x-2 short:max-w-1/2">
             <Chip
                 icon={AudioLines}
                 label={t('editor.voice', { name: resolveVoiceName(creation.voiceId) })}

@@ -57,7 +57,7 @@ export function Editor({ creation, profile }: { creation: Creation; profile: Pro
                 <FailedWritesBanner />
             </StackHeader>
             <ScreenScrollView ref={scrollViewRef} hasBottomInset={isGenerating} className="gap-2 pt-0">
-                <View>
+                <View className="short:flex-row short:items-start short:gap-3">
                     <TitleField creation={creation} />
                     {!isGenerating && <CreationSettings creation={creation} profile={profile} />}
                 </View>
@@ -65,7 +65,9 @@ export function Editor({ creation, profile }: { creation: Creation; profile: Pro
                 {isGenerating ? (
                     <GenerationProgress pages={creation.pages} />
                 ) : (
-                    <Text variant="caption">{t('editor.editingTip')}</Text>
+                    <Text variant="caption" className="short:hidden">
+                        {t('editor.editingTip')}
+                    </Text>
                 )}
                 <PageList creation={creation} profile={profile} scrollViewRef={scrollViewRef} />
             </ScreenScrollView>

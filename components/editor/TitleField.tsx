@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +9,14 @@ import type { Creation } from '@/domain/records';
 
 import { InlineTextField } from './InlineTextField';
 
+/** A longer title takes more than two lines at the display size. */
+const LONG_TITLE_LENGTH = 36;
+
 export function TitleField({ creation }: { creation: Creation }): ReactElement {
     const { t } = useTranslation();
     const inputRef = useRef<TextInput>(null);
     return (
-        <View className="flex-row">
+        <View className="flex-row short:flex-1">
             <View className="flex-1">
                 <InlineTextField
                     ref={inputRef}
@@ -20,7 +24,10 @@ export function TitleField({ creation }: { creation: Creation }): ReactElement {
                     savedText={creation.title}
                     label={t('editor.titleLabel')}
                     placeholder={t('editor.titleLabel')}
-                    className="py-1.25 font-display text-3xl"
+                    className={cn(
+                        'font-display',
+                        creation.title.length > LONG_TITLE_LENGTH ? 'py-2.25 text-xl' : 'py-1.25 text-3xl',
+                    )}
                 />
             </View>
             <IconButton

@@ -1,4 +1,5 @@
 import { Dialog } from 'heroui-native/dialog';
+import { PortalHost } from 'heroui-native/portal';
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -23,6 +24,7 @@ interface PendingConfirmation extends ConfirmationRequest {
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
     const isPlayerModeActive = useIsPlayerModeActive();
     const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
+    const isDialogOpen = pendingConfirmation !== null && !isPlayerModeActive;
 
     const requestConfirmation = useCallback<RequestConfirmation>((request) => {
         Keyboard.dismiss();
@@ -36,10 +38,11 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
 
     return (
         <ConfirmationContext value={requestConfirmation}>
-            {children}
-            {pendingConfirmation && !isPlayerModeActive && (
-                <ConfirmationDialog request={pendingConfirmation} onAnswer={handleAnswer} />
-            )}
+            <View aria-hidden={isDialogOpen} collapsable={false} className="flex-1">
+                {children}
+            </View>
+            {isDialogOpen && <ConfirmationDialog request={pendingConfirmation} onAnswer={handleAnswer} />}
+            <PortalHost />
         </ConfirmationContext>
     );
 }
@@ -56,24 +59,26 @@ export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProp
     return (
         <Dialog isOpen onOpenChange={() => onAnswer(false)}>
             <Dialog.Portal disableFullWindowOverlay>
-                <Dialog.Overlay />
+                <Dialog.Overlay accessible={false} importantForAccessibility="no" />
                 <Dialog.Content
                     isSwipeable={false}
                     animation={CONTENT_ANIMATION}
                     aria-label={request.title}
                     aria-labelledby={undefined}
-                    className="w-full max-w-sm self-center"
+                    onAccessibilityEscape={() => onAnswer(false)}
+                    className="w-full max-w-sm self-center short:max-w-lg"
                     style={{ maxHeight: height * 0.85 }}
                 >
                     <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
                         <Text variant="title">{request.title}</Text>
                         <Dialog.Description>{request.message}</Dialog.Description>
                     </ScrollView>
-                    <View className="gap-1 pt-5">
+                    <View className="gap-1 pt-5 short:flex-row-reverse short:items-center short:gap-3 short:pt-3">
                         <Button
                             variant={request.isDestructive ? 'danger' : 'primary'}
                             label={request.confirmLabel}
                             onPress={() => onAnswer(true)}
+                            className="short:min-w-40"
                         />
                         <Button
                             variant="ghost"

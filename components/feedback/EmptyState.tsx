@@ -16,15 +16,20 @@ interface EmptyStateProps {
 
 export function EmptyState({ picture, title, message, action, className }: EmptyStateProps): ReactElement {
     return (
-        <View className={cn('w-full max-w-md items-center justify-center gap-4 self-center', className)}>
+        <View
+            className={cn(
+                'w-full max-w-md items-center justify-center gap-4 self-center short:max-w-xl short:flex-row short:gap-6',
+                className,
+            )}
+        >
             {picture}
-            <View className="w-full gap-2">
-                <Text variant="title" className="text-center text-2xl">
+            <View className="gap-2 self-stretch short:flex-1 short:self-center">
+                <Text variant="title" className="text-center text-2xl narrow:text-xl short:text-left">
                     {title}
                 </Text>
-                <Text className="text-center text-muted">{message}</Text>
+                <Text className="text-center text-muted short:text-left">{message}</Text>
+                {action && <Button className="mt-3" {...action} />}
             </View>
-            {action && <Button className="self-stretch" {...action} />}
         </View>
     );
 }

@@ -20,6 +20,7 @@ export function CreateCard({ profile }: { profile: Profile }): ReactElement {
         <Card className="py-1">
             <ListRow
                 hasChevron
+                isProminent
                 icon={Sparkles}
                 tone="warning"
                 title={t('home.create')}

@@ -44,10 +44,10 @@ export function RecentCreations({ profile }: { profile: Profile }): ReactElement
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 className="-mx-5"
-                contentContainerClassName="gap-3 px-5"
+                contentContainerClassName="gap-3 px-5 tablet:w-168 tablet:flex-wrap"
             >
                 {creations.map((creation) => (
-                    <CreationCard key={creation.id} creation={creation} className="w-36" />
+                    <CreationCard key={creation.id} creation={creation} className="w-36 tablet:w-37" />
                 ))}
             </ScrollView>
         </View>

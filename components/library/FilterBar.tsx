@@ -28,8 +28,8 @@ export const FilterBar = memo(function FilterBar(): ReactElement {
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             onContentSizeChange={revealStatusChip}
-            className="-mx-5"
-            contentContainerClassName="gap-2 px-5"
+            className="-mr-5 -ml-5 short:ml-0 short:grow-0"
+            contentContainerClassName="gap-2 pr-5 pl-5 short:pl-0"
         >
             <ChipGroup
                 isLabelHidden

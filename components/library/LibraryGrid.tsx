@@ -51,8 +51,10 @@ export function LibraryGrid({ profileId, onOpenActions }: LibraryGridProps): Rea
     }
 
     const header = (
-        <View className="gap-2 px-1.5 pt-1 pb-2">
-            <SearchField label={t('library.search')} query={query} onChange={setQuery} />
+        <View className="gap-2 px-1.5 pt-1 pb-2 short:flex-row short:items-center short:gap-3 short:pb-3">
+            <View className="short:w-2/5 short:grow">
+                <SearchField label={t('library.search')} query={query} onChange={setQuery} />
+            </View>
             <FilterBar />
         </View>
     );

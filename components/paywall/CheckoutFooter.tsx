@@ -66,14 +66,16 @@ export function CheckoutFooter({
     return (
         <ScreenFooter className="pb-0">
             <CheckoutNotice checkout={checkout} isOffline={isOffline} isOfferMissing={isOfferMissing} />
-            <Button {...getButtonProps()} />
-            <View>
-                {hasTerms && (
-                    <Text variant="caption" className="-mb-2 text-center">
-                        {t(`paywall.terms.${action}`, { ...names, price: offer?.price })}
-                    </Text>
-                )}
-                <LegalLinks />
+            <View className="gap-3 short:flex-row-reverse short:items-start">
+                <Button {...getButtonProps()} className="short:mb-3 short:flex-1" />
+                <View className="short:flex-1 short:pt-1.5">
+                    {hasTerms && (
+                        <Text variant="caption" className="-mb-2 text-center">
+                            {t(`paywall.terms.${action}`, { ...names, price: offer?.price })}
+                        </Text>
+                    )}
+                    <LegalLinks />
+                </View>
             </View>
         </ScreenFooter>
     );

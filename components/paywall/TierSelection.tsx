@@ -9,7 +9,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { TIERS } from '@/domain/account/billing';
 import type { Tier, User } from '@/domain/records';
 import { useCheckout, useOffers } from '@/hooks/billing/useBilling';
-import type { PaywallReason } from '@/hooks/billing/usePaywall';
+import type { PaywallReason } from '@/stores/paywallStore';
 
 import { CheckoutFooter } from './CheckoutFooter';
 import { PaywallIntro } from './PaywallIntro';
@@ -48,7 +48,7 @@ export function TierSelection({ user, reason, suggestedTier }: TierSelectionProp
                     />
                 }
             />
-            <ScreenScrollView className="pb-2">
+            <ScreenScrollView className="pb-2 short:gap-2 tablet:justify-center">
                 <PaywallIntro reason={reason} />
                 <View
                     role="radiogroup"

@@ -25,7 +25,7 @@ export function TodayPlanCard({ profile }: { profile: Profile }): ReactElement {
     return (
         <Card className="gap-3">
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="title" numberOfLines={2} className="shrink">
+                <Text variant="title" className="shrink">
                     {t('plan.card.title', { name: profile.name })}
                 </Text>
                 {totalCount > 0 && (

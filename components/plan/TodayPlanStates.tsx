@@ -23,10 +23,13 @@ import { useStartPlayerMode } from '@/hooks/player/usePlayerMode';
 
 import { ActivityPicture } from './ActivityPicture';
 
+/** In a wide window, the button is beside the headline. */
+const STATE_CLASS_NAME = 'gap-3 sm:flex-row sm:items-center';
+
 export function EmptyDay(): ReactElement {
     const { t } = useTranslation();
     return (
-        <>
+        <View className={STATE_CLASS_NAME}>
             <Headline
                 picture={<IconTile icon={CalendarDays} size="large" />}
                 title={t('plan.empty.title')}
@@ -38,7 +41,7 @@ export function EmptyDay(): ReactElement {
                 label={t('plan.card.planToday')}
                 onPress={() => router.navigate('/plan')}
             />
-        </>
+        </View>
     );
 }
 
@@ -63,8 +66,8 @@ export function UnfinishedDay({
         time && formatTime(time),
     ]);
     return (
-        <>
-            <Touchable onPress={() => router.navigate('/plan')}>
+        <View className={STATE_CLASS_NAME}>
+            <Touchable onPress={() => router.navigate('/plan')} className="sm:flex-1 sm:flex-row">
                 <Headline
                     picture={
                         <ActivityPicture activity={currentActivity} className="size-23 rounded-[20px]" />
@@ -83,7 +86,7 @@ export function UnfinishedDay({
                 label={t(hasStarted ? 'plan.card.continue' : 'plan.card.start')}
                 onPress={() => startPlayerMode({ kind: 'plan', ...day })}
             />
-        </>
+        </View>
     );
 }
 
@@ -94,7 +97,7 @@ export function FinishedDay({ day }: { day: PlanDayRef }): ReactElement {
         usePlanDay(day.profileId, tomorrow)?.activities ?? [],
     );
     return (
-        <>
+        <View className={STATE_CLASS_NAME}>
             <Headline
                 picture={<IconTile icon={Check} tone="success" size="large" />}
                 title={t('plan.card.finishedTitle')}
@@ -109,7 +112,7 @@ export function FinishedDay({ day }: { day: PlanDayRef }): ReactElement {
                 label={t(firstActivity ? 'plan.card.seeTomorrow' : 'plan.card.planTomorrow')}
                 onPress={() => router.navigate({ pathname: '/plan', params: { date: tomorrow } })}
             />
-        </>
+        </View>
     );
 }
 
@@ -122,7 +125,7 @@ interface HeadlineProps {
 
 function Headline({ picture, badge, title, message }: HeadlineProps): ReactElement {
     return (
-        <View className="flex-row items-center gap-3.5">
+        <View className="flex-row items-center gap-3.5 sm:flex-1">
             {picture}
             <View className="flex-1 gap-0.5">
                 {badge}

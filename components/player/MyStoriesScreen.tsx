@@ -1,4 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
+import { cn } from 'heroui-native/utils';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
@@ -22,19 +24,23 @@ import { FOOTER_HEIGHT, SCREEN_MARGIN, usePlayerLayout } from './frame/usePlayer
 
 /** Measured at text scale 1. */
 const MIN_TILE_WIDTH = 150;
+const MIN_LANDSCAPE_TILE_WIDTH = 270;
+const MAX_COLUMN_COUNT = 3;
 const TILE_PADDING = 8;
 
 function StoryTile({ creation, width }: { creation: Creation; width: number }): ReactElement {
     const { registerTap } = usePlayback();
     const { openStory } = usePlayerSessionActions();
     const content = usePlayableContent(creation.id);
-    const pictureSize = width - 2 * TILE_PADDING;
+    const { isLandscape } = usePlayerLayout();
+    // In landscape, a title below its picture would be cut off by the footer.
+    const pictureSize = (isLandscape ? width / 2 : width) - 2 * TILE_PADDING;
     return (
         <Touchable
             onPress={() => {
                 if (registerTap()) openStory(creation.id);
             }}
-            className="rounded-3xl bg-surface shadow-surface"
+            className={cn('rounded-3xl bg-surface shadow-surface', isLandscape && 'flex-row items-center')}
             style={{ width, padding: TILE_PADDING, marginLeft: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN }}
         >
             <PlaybackImage
@@ -43,7 +49,11 @@ function StoryTile({ creation, width }: { creation: Creation; width: number }): 
                 className="rounded-2xl"
                 style={{ width: pictureSize, height: pictureSize }}
             />
-            <PlayerText variant="label" numberOfLines={3} className="px-1.5 pt-2 pb-1">
+            <PlayerText
+                variant="label"
+                numberOfLines={3}
+                className={isLandscape ? 'flex-1 pl-3' : 'px-1.5 pt-2 pb-1'}
+            >
                 {content?.title}
             </PlayerText>
         </Touchable>
@@ -58,7 +68,8 @@ export function MyStoriesScreen({ profileId }: { profileId: string }): ReactElem
     const approvedCreations = useCreations(profileId).filter(
         ({ approvedContent }) => approvedContent !== null,
     );
-    const columnCount = Math.max(1, Math.floor(width / (MIN_TILE_WIDTH * textScale * fontScale)));
+    const minTileWidth = (isLandscape ? MIN_LANDSCAPE_TILE_WIDTH : MIN_TILE_WIDTH) * textScale * fontScale;
+    const columnCount = clamp(Math.floor(width / minTileWidth), 1, MAX_COLUMN_COUNT);
     const tileWidth = (width - SCREEN_MARGIN) / columnCount - SCREEN_MARGIN;
 
     return (

@@ -20,6 +20,8 @@ import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { showToast } from '@/native/showToast';
 
+import { SettingsIntro } from './SettingsIntro';
+
 export function AccountScreen(): ReactElement {
     const { t } = useTranslation();
     const navigateBack = useNavigateBack();
@@ -47,6 +49,7 @@ export function AccountScreen(): ReactElement {
                 <ConnectionBanner />
             </StackHeader>
             <ScreenScrollView>
+                <SettingsIntro title={t('account.heading')} message={t('account.message')} />
                 <FormTextField
                     control={control}
                     name="displayName"

@@ -28,7 +28,7 @@ export function ProfileSwitcher({
             <Touchable
                 aria-label={t('shell.switchProfile', { name })}
                 onPress={() => setIsSheetOpen(true)}
-                className="min-h-12 max-w-[52%] flex-row items-center gap-2 rounded-full border border-border bg-surface pr-3 pl-1"
+                className="min-h-12 max-w-[52%] short:max-w-64 tablet:max-w-64 flex-row items-center gap-2 rounded-full border border-border bg-surface pr-3 pl-1"
             >
                 <Avatar mediaKey={isAllSelected ? null : profile.photoKey} className="size-9.5" />
                 <Text variant="label" numberOfLines={1} className="shrink">

@@ -41,7 +41,7 @@ export function Chip({
         >
             <View
                 className={cn(
-                    'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-3xl border px-4 py-1.5',
+                    'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-3xl border px-4 py-1.5 narrow:px-2.5',
                     isSelected ? 'border-foreground bg-foreground' : 'border-border bg-surface',
                 )}
             >

@@ -24,6 +24,8 @@ export interface ListRowProps extends Pick<
     value?: string;
     trailing?: ReactNode;
     hasChevron?: boolean;
+    /** Sets the text as a card's own title and subtitle, for a row that fills a card. */
+    isProminent?: boolean;
     isDisabled?: boolean;
 }
 
@@ -37,6 +39,7 @@ export function ListRow({
     value,
     trailing,
     hasChevron = false,
+    isProminent = false,
     isDisabled = false,
     className,
     ...accessibilityProps
@@ -56,14 +59,21 @@ export function ListRow({
             {leading}
             <View className="flex-1">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                    <Text className={cn('max-w-full', tone === 'danger' && 'text-danger')}>{title}</Text>
+                    <Text
+                        variant={isProminent ? 'label' : 'body'}
+                        className={cn('max-w-full', tone === 'danger' && 'text-danger')}
+                    >
+                        {title}
+                    </Text>
                     {value ? (
                         <Text variant="secondary" numberOfLines={1} className="max-w-full">
                             {value}
                         </Text>
                     ) : null}
                 </View>
-                {description ? <Text variant="caption">{description}</Text> : null}
+                {description ? (
+                    <Text variant={isProminent ? 'secondary' : 'caption'}>{description}</Text>
+                ) : null}
             </View>
             {trailing ? <View>{trailing}</View> : null}
             {hasChevron && <Icon icon={ChevronRight} color="muted" />}

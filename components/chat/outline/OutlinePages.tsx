@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
@@ -11,12 +11,15 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Creation, Page } from '@/domain/records';
 
-const COLLAPSED_PAGE_COUNT = 2;
+/** From this window height up, six pages fit between the conversation and Generate. */
+const TALL_WINDOW_HEIGHT = 1000;
 
 export function OutlinePages({ draft: { type, pages } }: { draft: Creation }): ReactElement {
     const { t } = useTranslation();
     const [isExpanded, setIsExpanded] = useState(false);
-    const visiblePages = isExpanded ? pages : pages.slice(0, COLLAPSED_PAGE_COUNT);
+    const { height, fontScale } = useWindowDimensions();
+    const collapsedPageCount = height / fontScale < TALL_WINDOW_HEIGHT ? 2 : 6;
+    const visiblePages = isExpanded ? pages : pages.slice(0, collapsedPageCount);
     const length = t(`creations.length.${type}`, { count: pages.length });
 
     return (
@@ -26,7 +29,7 @@ export function OutlinePages({ draft: { type, pages } }: { draft: Creation }): R
                     <OutlinePage key={page.id} page={page} />
                 ))}
             </List>
-            {pages.length > COLLAPSED_PAGE_COUNT && (
+            {pages.length > collapsedPageCount && (
                 <Touchable
                     aria-expanded={isExpanded}
                     onPress={() => setIsExpanded(!isExpanded)}

@@ -27,7 +27,7 @@ const PLACEHOLDERS = {
     missing: { icon: Sparkles, tone: 'accent' },
 } as const;
 
-const SIZE_CLASS_NAME = 'aspect-square w-1/3 max-w-36';
+const SIZE_CLASS_NAME = 'aspect-square w-1/3 max-w-36 short:max-w-28';
 
 function getPlaceholderState(page: Page, isDraft: boolean, isOnline: boolean): keyof typeof PLACEHOLDERS {
     if (isDraft) return 'outline';

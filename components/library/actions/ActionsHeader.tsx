@@ -34,11 +34,11 @@ export function ActionsHeader({ creation }: { creation: Creation }): ReactElemen
     }
 
     return (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-3 pt-1.5">
             <MediaImage
                 mediaKey={pages.find((page) => page.imageKey)?.imageKey}
                 placeholder={TYPE_APPEARANCES[type]}
-                className="size-18 rounded-2xl"
+                className="size-18 rounded-2xl narrow:size-14"
             />
             <View className="flex-1">
                 <Text variant="title" numberOfLines={3}>

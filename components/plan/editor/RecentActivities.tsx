@@ -33,7 +33,7 @@ export function RecentActivities({ day, hasTimes, onSelect }: RecentActivitiesPr
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
                 className="-mx-5"
-                contentContainerClassName="gap-3.5 px-5"
+                contentContainerClassName="gap-3.5 px-5 tablet:w-168 tablet:flex-wrap"
             >
                 {activities.map((activity) => (
                     <PictureTile
@@ -42,7 +42,7 @@ export function RecentActivities({ day, hasTimes, onSelect }: RecentActivitiesPr
                         caption={hasTimes && activity.time ? formatTime(activity.time) : undefined}
                         accessibilityLabel={t('plan.editor.useRecent', { title: activity.title })}
                         onPress={() => onSelect(activity)}
-                        className="w-25"
+                        className="w-25 tablet:w-28.5"
                     >
                         <ActivityPicture activity={activity} className="flex-1" />
                     </PictureTile>

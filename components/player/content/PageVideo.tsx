@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -53,7 +53,7 @@ export function PageVideo({ videoKey }: { videoKey: string }): ReactElement | nu
         <>
             {isPlaying && <PlayingVideo uri={uri} onEnd={() => setIsPlaying(false)} />}
             <IconButton
-                icon={isPlaying ? CircleStop : Play}
+                icon={isPlaying ? X : Play}
                 color="accent-foreground"
                 iconSize={30}
                 accessibilityLabel={t(isPlaying ? 'player.stopVideo' : 'player.playVideo')}

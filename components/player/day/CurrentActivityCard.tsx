@@ -22,7 +22,7 @@ import { VisualTimer } from '../timer/VisualTimer';
 /** The card's border and padding. */
 const CARD_INSET = 15;
 const SIDE_COLUMN_WIDTH = 104;
-const PORTRAIT_HEIGHT_FRACTION = 0.42;
+const PORTRAIT_HEIGHT_FRACTION = 0.52;
 const MIN_PICTURE_SIZE = 130;
 const TITLE_HEIGHT = 82;
 const TIMER_HEIGHT = 82;

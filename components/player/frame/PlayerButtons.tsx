@@ -1,8 +1,8 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -122,12 +122,12 @@ export function ListenButton({
     const { t } = useTranslation();
     return (
         <IconButton
-            icon={isPlaying ? CircleStop : Volume2}
-            color="accent"
+            icon={isPlaying ? VolumeX : Volume2}
+            color={isPlaying ? 'accent-foreground' : 'accent'}
             iconSize={32}
             accessibilityLabel={t(isPlaying ? 'player.stopListening' : 'player.listen')}
             onPress={toggleNarration}
-            className={cn('size-16 bg-accent-soft', className)}
+            className={cn('size-16', isPlaying ? 'bg-accent' : 'bg-accent-soft', className)}
         />
     );
 }

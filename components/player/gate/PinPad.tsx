@@ -42,7 +42,7 @@ export function PinPad({ digits, onChange }: PinPadProps): ReactElement {
                     <Touchable
                         key={digit}
                         onPress={() => onChange(digits + digit)}
-                        className="h-16 w-19.5 items-center justify-center rounded-3xl bg-surface-muted"
+                        className="h-16 w-20 items-center justify-center rounded-3xl bg-surface-muted"
                     >
                         <Text maxFontSizeMultiplier={1.5} className="font-medium text-2xl">
                             {digit}
@@ -54,7 +54,7 @@ export function PinPad({ digits, onChange }: PinPadProps): ReactElement {
                     color="muted"
                     accessibilityLabel={t('player.pin.deleteDigit')}
                     onPress={() => onChange(digits.slice(0, -1))}
-                    className="h-16 w-19.5"
+                    className="h-16 w-20"
                 />
             </View>
         </View>

@@ -1,24 +1,24 @@
 import {
     BottomSheetBackdrop,
     BottomSheetModal,
-    BottomSheetScrollView,
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../IconButton';
 import { ScreenColumn } from '../Screen';
 import { Text } from '../Text';
 import { useThemeColor } from '../theme';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const ANIMATION_CONFIG = { duration: 220 };
+const MAX_CONTENT_WIDTH = 560;
 
 export interface SheetProps {
     isOpen: boolean;
@@ -43,28 +43,31 @@ export function Sheet({
 }: SheetProps & SheetContentProps): ReactElement {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const keyboardHeight = useKeyboardState((state) => (isOpen && state.isVisible ? state.height : 0));
-    const { sheetRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+    const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+    const presentationProps = useSheetPresentation(isOpen, onClose);
 
     return (
         <BottomSheetModal
-            ref={sheetRef}
+            {...presentationProps}
             // The default groups the whole sheet into one VoiceOver element.
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             stackBehavior="push"
+            style={{ marginHorizontal: Math.max(0, (safeWidth - MAX_CONTENT_WIDTH) / 2) }}
             topInset={insets.top + 12}
-            bottomInset={keyboardHeight}
+            keyboardBehavior="interactive"
+            keyboardBlurBehavior="restore"
+            // An edge-to-edge window is not resized for the keyboard, whatever its manifest says.
+            android_keyboardInputMode="adjustPan"
             animationConfigs={ANIMATION_CONFIG}
             enableOverDrag={false}
             enablePanDownToClose={isDismissible}
             backdropComponent={isDismissible ? Backdrop : StaticBackdrop}
             backgroundComponent={Background}
             handleComponent={Handle}
-            onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <SheetScrollView>
                 <View
                     role="dialog"
                     aria-label={title}
@@ -89,7 +92,7 @@ export function Sheet({
                         {children}
                     </ScreenColumn>
                 </View>
-            </BottomSheetScrollView>
+            </SheetScrollView>
         </BottomSheetModal>
     );
 }

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/theme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 /** From the outer edge to the microphone. */
 const WAVE_BAR_HEIGHTS = [12, 30, 20, 52, 36];
@@ -34,8 +35,9 @@ interface VoiceCardProps extends PropsWithChildren {
 }
 
 export function VoiceCard({ badge, title, message, children }: VoiceCardProps): ReactElement {
+    useAnnouncement(title);
     const picture = (
-        <View className="items-center gap-5">
+        <View className="items-center gap-5 short:gap-2">
             <View aria-hidden className="flex-row items-center gap-3">
                 <SoundWave className="flex-row" />
                 <View className="size-28 items-center justify-center rounded-full bg-story-soft">
@@ -47,7 +49,7 @@ export function VoiceCard({ badge, title, message, children }: VoiceCardProps): 
         </View>
     );
     return (
-        <Card aria-live="polite" className="gap-4 pt-8 pb-6">
+        <Card aria-live="polite" className="gap-4 pt-8 pb-6 short:pt-4">
             <EmptyState picture={picture} title={title} message={message} className="gap-3" />
             {children}
         </Card>

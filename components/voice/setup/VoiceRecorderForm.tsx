@@ -46,11 +46,11 @@ export function VoiceRecorderForm({ onSubmitted }: { onSubmitted: () => void }):
     return (
         <>
             <ScreenScrollView ref={scrollViewRef} className="gap-3.5 pb-2">
-                <Text variant="display" className="text-[26px]/8">
+                <Text variant="display" className="text-[26px]/8 narrow:text-xl/7 short:text-xl/7">
                     {profile ? t('voice.headingForProfile', { name: profile.name }) : t('voice.heading')}
                 </Text>
-                <Card className="px-4.5">
-                    <Text className="text-lg/6.5">{t('voice.script')}</Text>
+                <Card className="px-4.5 tablet:px-8 tablet:py-7">
+                    <Text className="text-lg/6.5 tablet:text-2xl/10">{t('voice.script')}</Text>
                 </Card>
                 <RecorderCard draft={draft} isDisabled={submission.isPending} />
                 <ConsentCheckbox state={consent} onChange={setConsent} />
