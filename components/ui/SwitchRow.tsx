@@ -23,7 +23,12 @@ export function SwitchRow({ isSelected, onChange, ...rowProps }: SwitchRowProps)
                         isSelected ? 'items-end bg-accent' : 'bg-field-border',
                     )}
                 >
-                    <View className="size-6.5 rounded-full bg-accent-foreground" />
+                    <View
+                        className={cn(
+                            'size-6.5 rounded-full bg-accent-foreground',
+                            !isSelected && 'dark:bg-foreground',
+                        )}
+                    />
                 </View>
             }
             {...rowProps}

@@ -23,7 +23,7 @@ interface ActivityThumbnailProps {
     isCrossedOut?: boolean;
 }
 
-/** The picture that stands for `activity`: its own, its chosen option's, or a slice of each open option. */
+/** The picture that stands for `activity`: its own, its chosen option's, or a tile for each open option. */
 export function ActivityThumbnail({ activity, size, isCrossedOut }: ActivityThumbnailProps): ReactElement {
     const { choiceOptions, chosenOptionId } = activity;
     if (isCrossedOut || !isAwaitingChoice(activity)) {
@@ -37,13 +37,16 @@ export function ActivityThumbnail({ activity, size, isCrossedOut }: ActivityThum
         );
     }
     return (
-        <View className="flex-row gap-0.5 overflow-hidden rounded-2xl" style={{ width: size, height: size }}>
+        <View
+            className="flex-row flex-wrap content-center justify-center gap-0.5 overflow-hidden rounded-2xl bg-accent-soft"
+            style={{ width: size, height: size }}
+        >
             {choiceOptions.map(({ id, imageKey }, index) => (
                 <PlaybackImage
                     key={id}
                     mediaKey={imageKey}
                     placeholder={OPTION_PLACEHOLDERS[index]}
-                    className="flex-1"
+                    className="aspect-square w-[47%] rounded-lg"
                 />
             ))}
         </View>
