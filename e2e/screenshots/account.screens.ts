@@ -3,13 +3,12 @@ import type { Page } from '@playwright/test';
 import demoAccounts from '@/dev/demoAccounts.json';
 
 import { captureMainScreen, captureScreen } from './captureScreen';
+import { LONGEST_NAME } from './longestTexts';
 import { openDrawerItem, waitForRecordedSeconds } from '../support/accountSteps';
 import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import { createTodayPlan, startPlayerMode } from '../support/player';
 import { runDevCommand } from '../support/runDevCommand';
-
-const LONGEST_NAME = 'Maximiliana Alexandrina Wolfeschlegelste';
 
 async function hideMetroErrorOverlay(page: Page) {
     await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none !important }' });
@@ -50,7 +49,7 @@ test('captures the Paywall without a store or server', async ({ page, context, a
     await runDevCommand(page, 'Succeed');
     await getButton(page, 'Retry').click();
     await context.setOffline(true);
-    await expect(page.getByText("You're offline")).toBeVisible();
+    await expect(page.getByText('You’re offline')).toBeVisible();
     await captureScreen(page, 'paywall-offline');
 
     await context.setOffline(false);
@@ -177,7 +176,7 @@ test('captures voice setup', async ({ page, account }) => {
         await route.fulfill({ response, json: { ...(await response.json()), voices: [failedVoice] } });
     });
     await runDevCommand(page, 'Emit account.updated');
-    await expect(page.getByText("We couldn't copy your voice")).toBeVisible();
+    await expect(page.getByText('We couldn’t copy your voice')).toBeVisible();
     await captureScreen(page, 'voice-failed');
 
     await page.context().clearPermissions();

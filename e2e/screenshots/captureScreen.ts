@@ -3,6 +3,9 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { checkControls } from './checkControls';
+import { doubleTextSize } from '../support/doubleTextSize';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -37,21 +40,28 @@ async function checkAccessibility(page: Page, name: string) {
     expect.soft(findings, `axe findings on ${name}`).toEqual([]);
 }
 
-/** Captures the current state in light and dark, and fails on a serious axe finding in either. */
+/** Captures the current state in light and dark, and fails on a serious axe finding or a defective control. */
 export async function captureScreen(page: Page, name: string) {
     for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await saveStableScreenshot(page, `${colorScheme}/${name}.png`);
         await checkAccessibility(page, name);
     }
+    await checkControls(page, name);
 }
 
-/** Also captures the current state on a small phone, on a tablet and in landscape. */
+/** Also captures the current state with 200% text, on a small phone, on a tablet and in landscape. */
 export async function captureMainScreen(page: Page, name: string) {
     await captureScreen(page, name);
+
+    const restoreTextSize = await doubleTextSize(page);
+    await saveStableScreenshot(page, `large-text/${name}.png`);
+    await restoreTextSize();
+
     for (const [viewportName, viewport] of Object.entries(OTHER_VIEWPORTS)) {
         await page.setViewportSize(viewport);
         await saveStableScreenshot(page, `${viewportName}/${name}.png`);
+        await checkControls(page, `${viewportName}/${name}`);
     }
     await page.setViewportSize(PHONE_VIEWPORT);
 }
@@ -62,4 +72,5 @@ export async function capturePausedScreen(page: Page, name: string) {
         await page.emulateMedia({ colorScheme });
         await saveStableScreenshot(page, `${colorScheme}/${name}.png`);
     }
+    await checkControls(page, name);
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureMainScreen, captureScreen } from './captureScreen';
+import { LONGEST_NAME } from './longestTexts';
 import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import { PHOTO_PATHS, type TestAccount } from '../support/testAccount';
@@ -52,8 +53,18 @@ test('captures the notices of an outline', async ({ page, account }) => {
     await captureScreen(page, 'chat-outline-outfit');
 });
 
+test('captures the request for AI consent', async ({ page, account }) => {
+    await account.createProfile();
+    await account.api.patch('/account', { hasAiConsent: false });
+    await openChat(page, account);
+    await sendMessage(page, 'Going to the dentist');
+    await expect(page.getByRole('dialog', { name: 'Use the AI service?' })).toBeVisible();
+    await captureScreen(page, 'chat-ai-consent');
+});
+
 test('captures dictation', async ({ page, account, context }) => {
-    await account.createProfile({ name: 'Priya', birthYear: 1998 });
+    const photoKey = await account.uploadFile(PHOTO_PATHS.person);
+    await account.createProfile({ name: 'Priya', birthYear: 1998, photoKey });
     await openChat(page, account);
     await page.route(`${API_URL}/transcriptions`, () => undefined);
     await getButton(page, 'Dictate').click();
@@ -101,7 +112,7 @@ test('captures messages that get no answer', async ({ page, account, context }) 
 });
 
 test('captures the chat with no free creation left and the longest name', async ({ page, account }) => {
-    const { id } = await account.createProfile({ name: 'Maximiliana Wolfeschlegelsteinhausenberg' });
+    const { id } = await account.createProfile({ name: LONGEST_NAME });
     for (let count = 0; count < 5; count += 1) {
         await account.createGeneratedCreation(id, { type: 'routine', text: 'Brushing teeth' });
     }

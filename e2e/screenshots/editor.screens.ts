@@ -6,6 +6,7 @@ import type { Creation } from '@/domain/records';
 
 import { captureMainScreen, captureScreen } from './captureScreen';
 import { injectImageFaults } from '../support/aiFaults';
+import { API_URL } from '../support/environment';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import type { TestAccount } from '../support/testAccount';
 
@@ -148,6 +149,22 @@ test('captures a conflict copy', async ({ page, account }) => {
     });
     await openEditor(page, account, data.conflictCopy.id);
     await captureScreen(page, 'editor-conflict-copy');
+
+    await getButton(page, 'Page 1 picture').click();
+    await getButton(page, 'Regenerate picture').click();
+    await expect(getButton(page, 'Use 1 and draw')).toBeVisible();
+    await captureScreen(page, 'editor-copy-quota');
+});
+
+test('captures the approval of a stale edit', async ({ page, account }) => {
+    const { id } = await account.createGeneratedCreation(await createProfileId(account));
+    await page.route(`${API_URL}/creations/${id}/approve`, (route) =>
+        route.fulfill({ status: 409, json: { code: 'stale_edit' } }),
+    );
+    await openEditor(page, account, id);
+    await getButton(page, 'Approve').click();
+    await expect(page.getByRole('alert')).toContainText('This changed after you looked at it.');
+    await captureScreen(page, 'editor-stale-edit');
 });
 
 test('captures a generation that could not start', async ({ page, account }) => {
@@ -160,6 +177,6 @@ test('captures a generation that could not start', async ({ page, account }) => 
     });
     await openEditor(page, account, draft.id);
     await getButton(page, 'Generate').click();
-    await expect(page.getByText("The pictures couldn't be started")).toBeVisible();
+    await expect(page.getByText('The pictures couldn’t be started')).toBeVisible();
     await captureScreen(page, 'editor-failed');
 });

@@ -6,6 +6,7 @@ import demoAccounts from '@/dev/demoAccounts.json';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
 
 import { captureMainScreen, capturePausedScreen, captureScreen } from './captureScreen';
+import { LONGEST_TITLE } from './longestTexts';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import {
     createLongTextRoutine,
@@ -15,9 +16,6 @@ import {
     tapAfterPause,
     uploadScene,
 } from '../support/player';
-
-const LONGEST_TITLE =
-    'Walk to the swimming pool with Grandma and Biscuit, and wait by the blue door until the lesson start';
 
 async function tapUntilVisible(page: Page, buttonName: string, headingName: string) {
     const heading = page.getByRole('heading', { name: headingName });

@@ -3,15 +3,14 @@ import type { Page } from '@playwright/test';
 import demoAccounts from '@/dev/demoAccounts.json';
 
 import { captureMainScreen, captureScreen } from './captureScreen';
+import { LONGEST_NAME } from './longestTexts';
 import { expect, getButton, signIn, test } from '../support/fixtures';
 import { pickPhoto } from '../support/pickPhoto';
 import { PHOTO_PATHS } from '../support/testAccount';
 
-const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wellington';
-
 async function openProfile(page: Page, name: string) {
     await getButton(page, /^Switch profile/).click();
-    await getButton(page, `Edit ${name}'s profile`).click();
+    await getButton(page, `Edit ${name}’s profile`).click();
     await expect(getButton(page, 'Change main photo')).toBeVisible();
 }
 

@@ -10,6 +10,7 @@ import type { ApiSchemas, Creation, CreationContent, Share } from '@/domain/reco
 import { API_URL } from './environment';
 
 export const PHOTO_PATHS = {
+    child: path.join(__dirname, 'portrait-child.png'),
     person: path.join(__dirname, '../../assets/art/portrait-adult.png'),
     dog: path.join(__dirname, '../../assets/art/portrait-dog.png'),
 };
@@ -53,7 +54,7 @@ export async function createTestAccount() {
         const body = {
             name: 'Leo',
             birthYear: 2019,
-            photoKey: await uploadFile(PHOTO_PATHS.person),
+            photoKey: await uploadFile(PHOTO_PATHS.child),
             ...fields,
         };
         return (await api.put<ApiSchemas['Profile']>(`/profiles/${randomUUID()}`, body)).data;
