@@ -1,27 +1,28 @@
-import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import type { BottomSheetModal, BottomSheetModalProps } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { useOverlayRegistration } from '@/hooks/ui/useOverlayRegistration';
 
-interface SheetPresentation {
-    sheetRef: RefObject<BottomSheetModal | null>;
-    handleDismiss: () => void;
+interface SheetPresentation extends Pick<BottomSheetModalProps, 'onAnimate' | 'onChange' | 'onDismiss'> {
+    ref: RefObject<BottomSheetModal | null>;
 }
 
 /** Drives the imperative `BottomSheetModal` from `isOpen`. `onClose` reports only the user's dismissals. */
 export function useSheetPresentation(isOpen: boolean, onClose: () => unknown): SheetPresentation {
     const sheetRef = useRef<BottomSheetModal>(null);
-    const isPresentedRef = useRef(false);
+    const [isPresented, setIsPresented] = useState(false);
+    const isDismissRequestedRef = useRef(false);
     useOverlayRegistration(isOpen);
 
+    // The modal loses a `present` while it closes and a `dismiss` before it has a layout, so both wait.
     useEffect(() => {
-        if (isOpen === isPresentedRef.current) return;
-        isPresentedRef.current = isOpen;
+        if (isOpen === isPresented) return;
+        isDismissRequestedRef.current = !isOpen;
         Keyboard.dismiss();
         if (isOpen) sheetRef.current?.present();
         else sheetRef.current?.dismiss();
-    }, [isOpen]);
+    }, [isOpen, isPresented]);
 
     const handleBackPress = useEffectEvent((): boolean => {
         onClose();
@@ -34,11 +35,18 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => unknown): S
         return () => subscription.remove();
     }, [isOpen]);
 
-    function handleDismiss(): void {
-        if (!isPresentedRef.current) return;
-        isPresentedRef.current = false;
-        onClose();
+    function handleIndexChange(index: number): void {
+        if (index >= 0) setIsPresented(true);
     }
 
-    return { sheetRef, handleDismiss };
+    return {
+        ref: sheetRef,
+        onAnimate: (_fromIndex, toIndex) => handleIndexChange(toIndex),
+        // With reduced motion, the sheet opens without calling `onAnimate`.
+        onChange: handleIndexChange,
+        onDismiss() {
+            setIsPresented(false);
+            if (!isDismissRequestedRef.current) onClose();
+        },
+    };
 }
