@@ -26,6 +26,8 @@ async function playAudio(uri: string, rate: number, signal: AbortSignal): Promis
     const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
     signal.addEventListener('abort', () => {
         player.pause();
+        // On Android, only `remove` drops the module's reference to the player.
+        player.remove();
         player.release();
     });
     if (!player.isLoaded) await withTimeout(() => waitForStatus(player, 'isLoaded'), AUDIO_LOAD_TIMEOUT_MS);

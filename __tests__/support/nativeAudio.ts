@@ -8,10 +8,13 @@ class AudioPlayer extends SharedObject<{ playbackStatusUpdate: (status: Partial<
     source: Source;
     playing = false;
     playbackRate = 1;
+    keepAudioSessionActive: boolean;
+    readonly remove = jest.fn();
 
-    constructor(source: Source) {
+    constructor(source: Source, _updateInterval: number, keepAudioSessionActive: boolean) {
         super();
         this.source = source;
+        this.keepAudioSessionActive = keepAudioSessionActive;
         nativeAudio.players.push(this);
     }
 

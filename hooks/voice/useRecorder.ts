@@ -1,5 +1,7 @@
+import { noop } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -12,6 +14,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
     numberOfChannels: 1,
     isMeteringEnabled: true,
 };
+const KEEP_AWAKE_TAG = 'recording';
 const POLL_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -60;
 const INITIAL_PROGRESS = { durationSeconds: 0, level: 0 };
@@ -103,11 +106,14 @@ export function useRecorder({ maxSeconds, onFinish }: RecorderOptions): Recorder
 
     useEffect(() => {
         if (status !== 'recording') return undefined;
+        // A screen timeout can be as short as 30 seconds, and locking the phone ends the recording.
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
         const interval = setInterval(() => pollRecorder(), POLL_INTERVAL_MS);
         const subscription = AppState.addEventListener('change', (appState) => {
             if (appState === 'background') void endRecordingFromEffect('interrupted');
         });
         return () => {
+            deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
             clearInterval(interval);
             subscription.remove();
         };

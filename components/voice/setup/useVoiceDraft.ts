@@ -16,7 +16,8 @@ export interface VoiceDraft {
 
 export function useVoiceDraft(): VoiceDraft {
     const [recording, setRecording] = useState<VoiceDraft['recording']>(null);
-    const player = useAudioPlayer();
+    // By default iOS deactivates the audio session 100 ms after `pause`, which stops a new recording.
+    const player = useAudioPlayer(null, { keepAudioSessionActive: true });
     const { playing: isPlaying } = useAudioPlayerStatus(player);
     const recorder = useRecorder({
         maxSeconds: limits.voiceSampleMaxSeconds,
