@@ -2,7 +2,7 @@ import {
     launchCameraAsync,
     launchImageLibraryAsync,
     UIImagePickerControllerQualityType,
-    UIImagePickerPreferredAssetRepresentationMode,
+    VideoExportPreset,
 } from 'expo-image-picker';
 
 import { AppError } from '@/domain/errors';
@@ -18,8 +18,8 @@ export async function pickVideo(source: PhotoSource): Promise<string | null> {
         videoMaxDuration: limits.videoMaxSeconds,
         // At the default quality, a recording of the maximum duration exceeds `videoMaxBytes`.
         videoQuality: UIImagePickerControllerQualityType.VGA640x480,
-        // Some browsers cannot play the HEVC that an iPhone stores.
-        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        // The default copies the original: HEVC, often above `videoMaxBytes`, and absent if only in iCloud.
+        videoExportPreset: VideoExportPreset.H264_960x540,
     });
     const video = assets?.[0];
     if (!video) return null;

@@ -10,6 +10,7 @@ import { pressButton } from '@/__tests__/support/pressControl';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { pickPhoto } from '@/native/photoPicker';
 import { TimePicker } from '@/native/TimePicker';
+import { pickVideo } from '@/native/videoPicker';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -74,6 +75,18 @@ describe('the photo picker', () => {
 
         expect(screen.getByRole('button', { name: 'Choose from gallery' })).toBeOnTheScreen();
         expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+    });
+});
+
+describe('the video picker', () => {
+    it('converts a gallery video to H.264', async () => {
+        picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///video.mp4' }] });
+
+        await pickVideo('gallery');
+
+        expect(picker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+            expect.objectContaining({ videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540 }),
+        );
     });
 });
 
