@@ -1,5 +1,4 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { PortalHost } from 'heroui-native/portal';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +16,6 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
                         {children}
                     </View>
                 </BottomSheetModalProvider>
-                <PortalHost />
             </ConfirmationProvider>
         </OverlayCountContext>
     );

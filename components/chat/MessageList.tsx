@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { Creation, Profile } from '@/domain/records';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AssistantMessage, UserMessage } from './MessageBubbles';
 import { OutlineCard } from './outline/OutlineCard';
@@ -21,8 +22,10 @@ export function MessageList({ draft, profile, onSend }: MessageListProps): React
     const { messages, replyState, pages } = draft;
     const questions = messages.filter(({ kind }) => kind === 'question');
     const latestOutlineMessage = messages.filter(({ kind }) => kind === 'outline').at(-1);
-    const suggestedAnswers = messages.at(-1)?.suggestedAnswers ?? [];
+    const lastMessage = messages.at(-1);
+    const suggestedAnswers = lastMessage?.suggestedAnswers ?? [];
     const hasOutline = pages.length > 0;
+    useAnnouncement(lastMessage?.role === 'assistant' ? lastMessage.text : undefined);
 
     return (
         <>

@@ -10,6 +10,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/theme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 /** Keeps a toast clear of the header's buttons. */
 const HEADER_HEIGHT = 60;
@@ -22,6 +23,7 @@ interface ToastCardProps {
 }
 
 function ToastCard({ icon, tone, isVisible, text1: message }: ToastCardProps): ReactElement | null {
+    useAnnouncement(isVisible ? message : undefined);
     if (!isVisible) return null;
     return (
         <View

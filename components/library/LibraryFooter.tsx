@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { useRefresh } from '@/hooks/sync/useSyncStatus';
 
@@ -19,12 +20,13 @@ export function LibraryFooter({
     const { refresh, isRefreshing } = useRefresh();
     return (
         <View className="items-center pt-2 pb-3">
-            {totalCount > 0 && (
-                <Text variant="caption" aria-live="polite">
-                    {resultCount === totalCount
-                        ? t('library.itemCount', { count: totalCount })
-                        : t('library.filteredCount', { count: resultCount, total: totalCount })}
-                </Text>
+            {totalCount > 0 && resultCount === totalCount && (
+                <Text variant="caption">{t('library.itemCount', { count: totalCount })}</Text>
+            )}
+            {resultCount < totalCount && (
+                <LiveText variant="caption">
+                    {t('library.filteredCount', { count: resultCount, total: totalCount })}
+                </LiveText>
             )}
             <Button
                 variant="ghost"

@@ -25,7 +25,7 @@ export function RecordingBar({ recorder }: { recorder: Recorder }): ReactElement
                     onPress={recorder.cancelRecording}
                     className="-mr-2"
                 />
-                <Text aria-live="polite" numberOfLines={1} className="flex-1 font-medium text-accent">
+                <Text numberOfLines={1} className="flex-1 font-medium text-accent">
                     {t('chat.dictation.listening')}
                 </Text>
                 <View aria-hidden className="flex-row items-center gap-0.5">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import type { Page } from '@/domain/records';
 import { useInvalidTexts } from '@/hooks/creations/useUnsavedText';
 
@@ -17,8 +17,8 @@ export function PageErrors({ page }: { page: Page }): ReactElement | null {
     ].filter(Boolean);
     if (messages.length === 0) return null;
     return (
-        <Text variant="caption" role="alert" aria-live="polite" className="pb-1 text-danger">
+        <LiveText variant="caption" role="alert" className="pb-1 text-danger">
             {messages.join(' ')}
-        </Text>
+        </LiveText>
     );
 }

@@ -8,6 +8,7 @@ import { formatPlanDate } from '@/components/format/formatPlanDate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { REPEAT_WEEK_MAX_COUNT } from '@/domain/plan/planReuse';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 interface WeekCountStepperProps {
     weekCount: number;
@@ -18,10 +19,12 @@ interface WeekCountStepperProps {
 
 export function WeekCountStepper({ weekCount, lastDate, onChange }: WeekCountStepperProps): ReactElement {
     const { t } = useTranslation();
+    const duration = t('plan.repeat.weeks', { count: weekCount });
+    useAnnouncement(duration);
     return (
         <View className="flex-row items-center gap-2 py-2">
             <View accessible aria-live="polite" className="flex-1">
-                <Text variant="label">{t('plan.repeat.weeks', { count: weekCount })}</Text>
+                <Text variant="label">{duration}</Text>
                 <Text variant="secondary">
                     {lastDate
                         ? t('plan.repeat.until', { date: formatPlanDate(lastDate, 'EEE, d MMMM') })

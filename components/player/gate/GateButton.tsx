@@ -44,7 +44,8 @@ export function GateButton({ onPass }: { onPass: () => void }): ReactElement {
                 role="button"
                 aria-label={t('player.gate.label')}
                 accessibilityHint={t('player.gate.accessibilityHint')}
-                accessibilityActions={[{ name: 'exitPlayerMode', label: t('player.gate.label') }]}
+                // VoiceOver says the action's `name`, and TalkBack its `label`.
+                accessibilityActions={[{ name: t('player.gate.label'), label: t('player.gate.label') }]}
                 onAccessibilityAction={onPass}
                 className="absolute top-2.5 right-3 z-10 size-16 items-center justify-center"
                 {...responderHandlers}

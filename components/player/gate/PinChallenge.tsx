@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { PIN_LENGTH, usePlayerPin } from '@/hooks/player/usePlayerPin';
 import { useTimeout } from '@/hooks/ui/useTimeout';
 import { useAdapters } from '@/hooks/useServices';
@@ -45,9 +45,9 @@ export function PinChallenge({ onPass, onAbandon }: PinChallengeProps): ReactEle
     if (step === 'password') return <PinResetForm onReset={onPass} />;
     return (
         <>
-            <Text aria-live="polite" className="text-center text-muted">
+            <LiveText className="text-center text-muted">
                 {t(failureCount > 0 ? 'player.pin.mismatch' : 'player.pin.prompt')}
-            </Text>
+            </LiveText>
             <PinPad digits={digits} onChange={handleChange} />
             <Button
                 variant="ghost"
