@@ -31,7 +31,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
                 autoComplete="off"
                 autoCorrect={false}
                 returnKeyType="search"
-                className={cn('pl-12! outline-accent android:border-field-border', hasQuery && 'pr-13!')}
+                className={cn('pl-12! outline-accent focus:border-accent!', hasQuery && 'pr-13!')}
             />
             <View className="pointer-events-none absolute left-4">
                 <Icon icon={Search} color="muted" />

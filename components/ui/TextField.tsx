@@ -34,9 +34,7 @@ export function TextField({
                     isInvalid={isInvalid}
                     textAlignVertical={inputProps.multiline ? 'top' : 'center'}
                     className={cn(
-                        isInvalid
-                            ? 'border-danger! outline-danger'
-                            : 'outline-accent android:border-field-border',
+                        isInvalid ? 'border-danger! outline-danger' : 'outline-accent focus:border-accent!',
                         inputProps.multiline && 'min-h-26!',
                         Boolean(trailing) && 'pr-13!',
                     )}
