@@ -97,6 +97,14 @@ describe('POST /auth/login', () => {
         );
     }
 
+    it('forbids caching of the tokens', async () => {
+        const user = await server.createUser();
+
+        const response = await postLogin(user.email, user.password);
+
+        expect(response.get('Cache-Control')).toBe('no-store');
+    });
+
     it('ignores the case and padding of the email address', async () => {
         const user = await server.createUser();
 

@@ -14,6 +14,12 @@ describe('GET /media/:key', () => {
         expect(response.get('Cache-Control')).toBe('private, max-age=31536000, immutable');
     });
 
+    it('names the file with the extension of its type', async () => {
+        const response = await user.api.get(`/media/${await uploadPhoto(user)}`);
+
+        expect(response.get('Content-Disposition')).toBe('inline; filename="media.jpeg"');
+    });
+
     it('returns a 384-pixel thumbnail', async () => {
         const photo = sharp({ create: { width: 800, height: 800, channels: 3, background: 'teal' } });
         const key = await uploadMedia(user, await photo.jpeg().toBuffer());

@@ -220,7 +220,10 @@ describe('GET /voices/:id/sample', () => {
         const listRequests = recordAiRequests(server, 'speech');
 
         for (const { id } of [...STOCK_VOICES, ...STOCK_VOICES]) {
-            await freeUser.api.get(`/voices/${id}/sample`).expect('Content-Type', 'audio/wav');
+            await freeUser.api
+                .get(`/voices/${id}/sample`)
+                .expect('Content-Type', 'audio/wav')
+                .expect('Content-Disposition', 'inline; filename="media.wav"');
         }
 
         expect(listRequests().map(({ voice }) => voice)).toEqual(server.dependencies.config.AI_STOCK_VOICES);

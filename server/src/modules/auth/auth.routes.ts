@@ -17,6 +17,12 @@ import { endSession, refreshSession, startSession } from './sessions.service.js'
 export function createAuthRouter(dependencies: Dependencies): Router {
     const router = Router();
 
+    // iOS writes even the response to a POST to its disk cache, where the tokens would outlive a sign-out.
+    router.use('/auth', (_request, response, next) => {
+        response.set('Cache-Control', 'no-store');
+        next();
+    });
+
     router.post('/auth/register', validate(registerInput), async (request, response) => {
         const user = await registerUser(dependencies, request.body, request.ip);
         response.status(201).json(await startSession(dependencies, user));

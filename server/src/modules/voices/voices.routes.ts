@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { idInput } from '../../commonSchemas.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createAuthMiddleware } from '../../http/authenticate.js';
+import { createContentDisposition } from '../../http/sendMediaFile.js';
 import { validate } from '../../http/validate.js';
 import { createVoiceInput } from './voices.schemas.js';
 import { applyVoice, createVoice, deleteVoice } from './voices.service.js';
@@ -30,7 +31,10 @@ export function createVoiceRouter(dependencies: Dependencies): Router {
 
     router.get('/voices/:id/sample', authenticate, validate(idInput), async ({ params }, response) => {
         const { bytes, contentType } = await loadVoiceSample(response.locals.user, params.id);
-        response.type(contentType).send(bytes);
+        response
+            .type(contentType)
+            .set('Content-Disposition', createContentDisposition(contentType))
+            .send(bytes);
     });
 
     return router;
