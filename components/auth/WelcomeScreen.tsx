@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
                         <SceneFan height={pictureHeight} />
                     </View>
                     <View className="gap-3 narrow:gap-2 short:w-3/5">
-                        <Text variant="display" className="min-[380px]:text-[34px] narrow:text-2xl">
+                        <Text variant="display" className="min-[380px]:text-[34px]">
                             {t('auth.welcome.title')}
                         </Text>
                         <Text className="text-muted narrow:text-sm">{t('auth.welcome.message')}</Text>

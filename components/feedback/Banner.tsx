@@ -23,7 +23,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
     useAnnouncement(isAlert ? (title ?? message) : undefined);
     return (
         <View className={cn('flex-row gap-3 rounded-2xl px-4', background)}>
-            <View className="max-h-15 justify-center">
+            <View className="max-h-20 justify-center">
                 <Icon icon={icon} color={tone} />
             </View>
             {/* The action wraps below the text when it would leave the text less than its basis. */}

@@ -59,7 +59,7 @@ export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProp
     return (
         <Dialog isOpen onOpenChange={() => onAnswer(false)}>
             <Dialog.Portal disableFullWindowOverlay>
-                <Dialog.Overlay accessible={false} importantForAccessibility="no" />
+                <Dialog.Overlay tabIndex={-1} accessible={false} importantForAccessibility="no" />
                 <Dialog.Content
                     isSwipeable={false}
                     animation={CONTENT_ANIMATION}

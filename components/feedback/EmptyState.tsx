@@ -27,7 +27,7 @@ export function EmptyState({ picture, title, message, action, className }: Empty
                 <Text variant="title" className="text-center text-2xl narrow:text-xl short:text-left">
                     {title}
                 </Text>
-                <Text className="text-center text-muted short:text-left">{message}</Text>
+                <Text className="text-center text-muted narrow:text-sm short:text-left">{message}</Text>
                 {action && <Button className="mt-3" {...action} />}
             </View>
         </View>

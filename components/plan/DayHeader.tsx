@@ -32,7 +32,7 @@ export function DayHeader({ day: { date }, onSelect, onOpenDatePicker }: DayHead
         <View className="flex-row flex-wrap items-center justify-between gap-1 pt-1 pb-2.5">
             <View>
                 <Text variant="secondary">{month}</Text>
-                <Text variant="display" className="narrow:text-2xl">
+                <Text variant="display">
                     {relativeDayName ? t(`plan.${relativeDayName}`) : formatPlanDate(date, 'EEE d')}
                 </Text>
             </View>

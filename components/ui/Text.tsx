@@ -6,7 +6,7 @@ const getTextClassName = tv({
     base: 'text-foreground',
     variants: {
         variant: {
-            display: 'font-display text-3xl',
+            display: 'font-display text-3xl narrow:text-2xl',
             title: 'font-display text-xl',
             heading: 'font-semibold text-lg',
             label: 'font-medium text-base',
@@ -19,9 +19,19 @@ const getTextClassName = tv({
     defaultVariants: { variant: 'body' },
 });
 
+/** At twice its size, a display title would fill a third of the screen and break its words. */
+const DISPLAY_MAX_FONT_SCALE = 1.5;
+
 type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>;
 
 export function Text({ variant, className, ...textProps }: TextProps): ReactElement {
     const role = variant === 'display' || variant === 'title' ? 'heading' : undefined;
-    return <NativeText role={role} className={getTextClassName({ variant, className })} {...textProps} />;
+    return (
+        <NativeText
+            role={role}
+            maxFontSizeMultiplier={variant === 'display' ? DISPLAY_MAX_FONT_SCALE : undefined}
+            className={getTextClassName({ variant, className })}
+            {...textProps}
+        />
+    );
 }
