@@ -9,7 +9,11 @@ function startCrashlytics({ getCrashlytics, recordError }: CrashlyticsSdk): (err
     // `getCrashlytics` installs a global handler that would report an uncaught error with its message.
     const crashlytics = getCrashlytics();
     const reportUncaughtError = ErrorUtils.getGlobalHandler();
-    ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+        // That handler also ends the process for an error that is not fatal.
+        if (isFatal) reportUncaughtError(redactError(error), isFatal);
+        else recordError(crashlytics, redactError(error));
+    });
     return (error) => recordError(crashlytics, error);
 }
 

@@ -23,6 +23,16 @@ describe('the Crashlytics reporter', () => {
         expect(sdk.recordError.mock.calls[0][1].message).toBe('TypeError');
     });
 
+    it('records an uncaught error that is not fatal without crashing', async () => {
+        const { sdk, reportUncaughtError } = createReporter();
+        await flushPromises();
+
+        ErrorUtils.getGlobalHandler()(new TypeError('Cannot draw Maya'), false);
+
+        expect(sdk.recordError.mock.calls[0][1].message).toBe('TypeError');
+        expect(reportUncaughtError).not.toHaveBeenCalled();
+    });
+
     it('sends an uncaught error without its message', async () => {
         const { reportUncaughtError } = createReporter();
         await flushPromises();
