@@ -2,6 +2,8 @@ import { Children, isValidElement, useState, type PropsWithChildren, type ReactE
 import { useWindowDimensions, View } from 'react-native';
 
 const MIN_COLUMN_COUNT = 2;
+/** At exactly 100, Yoga's rounding errors can wrap the last tile of a row. */
+const ROW_WIDTH_PERCENT = 99.9;
 
 /** Lays its children out in equal columns, as many as fit `minTileWidth` at the user's text size. */
 export function TileGrid({
@@ -18,7 +20,11 @@ export function TileGrid({
             onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
         >
             {tiles.map((tile) => (
-                <View key={tile.key} className="px-1.25" style={{ width: `${100 / columnCount}%` }}>
+                <View
+                    key={tile.key}
+                    className="px-1.25"
+                    style={{ width: `${ROW_WIDTH_PERCENT / columnCount}%` }}
+                >
                     {tile}
                 </View>
             ))}
