@@ -2,9 +2,9 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { TextInput } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { i18n } from '@/locales/i18n';
 
 const FIELD_TAG = 42;
@@ -24,7 +24,7 @@ function NameSheet({ isOpen }: { isOpen: boolean }): ReactElement {
     return (
         <I18nextProvider i18n={i18n}>
             <Sheet isOpen={isOpen} title="Pet" onClose={onClose}>
-                <TextField label="Name" />
+                <TextInput aria-label="Name" />
             </Sheet>
         </I18nextProvider>
     );
