@@ -24,10 +24,11 @@ export function ActivityPicture({ activity, className }: ActivityPictureProps): 
             />
         );
     }
+    // Without `items-start`, Yoga gives a wrapped child with an aspect ratio a height of 0.
     return (
         <View
             className={cn(
-                'flex-row flex-wrap content-center justify-center gap-0.5 overflow-hidden bg-accent-soft',
+                'flex-row flex-wrap content-center items-start justify-center gap-0.5 overflow-hidden bg-accent-soft',
                 className,
             )}
         >

@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,12 +22,15 @@ export function PictureSheet({ page, pageLabel, openSheet, ...sheetProps }: Pict
     const isGenerated = page.imageSource === 'generated';
     return (
         <Sheet {...sheetProps} title={t('editor.page.picture', { page: pageLabel })}>
-            <MediaImage
-                size="full"
-                mediaKey={page.imageKey}
-                accessibilityLabel={isGenerated ? page.sceneDescription : t('editor.page.ownPhoto')}
-                className="aspect-square w-full max-w-sm self-center rounded-3xl"
-            />
+            {/* Yoga applies an aspect ratio before a maximum width, so the two are on separate views. */}
+            <View className="w-full max-w-sm self-center">
+                <MediaImage
+                    size="full"
+                    mediaKey={page.imageKey}
+                    accessibilityLabel={isGenerated ? page.sceneDescription : t('editor.page.ownPhoto')}
+                    className="aspect-square w-full rounded-3xl"
+                />
+            </View>
             <PictureActions page={page} isDraft={false} openSheet={openSheet}>
                 {isGenerated && (
                     <ListRow

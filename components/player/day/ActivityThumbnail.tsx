@@ -36,9 +36,10 @@ export function ActivityThumbnail({ activity, size, isCrossedOut }: ActivityThum
             />
         );
     }
+    // Without `items-start`, Yoga gives a wrapped child with an aspect ratio a height of 0.
     return (
         <View
-            className="flex-row flex-wrap content-center justify-center gap-0.5 overflow-hidden rounded-2xl bg-accent-soft"
+            className="flex-row flex-wrap content-center items-start justify-center gap-0.5 overflow-hidden rounded-2xl bg-accent-soft"
             style={{ width: size, height: size }}
         >
             {choiceOptions.map(({ id, imageKey }, index) => (
