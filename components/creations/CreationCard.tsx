@@ -54,10 +54,11 @@ export function CreationCard({
                     {pages.length > 0 ? `${typeLabel} · ${lengthLabel}` : typeLabel}
                 </Text>
             </View>
-            <View className="absolute inset-x-2 top-2 gap-1">
+            <View className="absolute top-2 right-0 left-2 gap-1">
                 {status !== 'approved' && (
                     <Badge
                         numberOfLines={2}
+                        className="narrow:px-2"
                         tone={isConflictCopy ? 'story' : STATUS_TONES[status]}
                         label={t(isConflictCopy ? 'creations.conflictCopy' : `creations.status.${status}`)}
                     />
