@@ -1,8 +1,11 @@
+import { omitBy } from 'es-toolkit';
 import { differenceBy, differenceWith } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { PhotoSelection } from '@/domain/media/photoSelection';
-import type { Profile, WorldItem } from '@/domain/records';
+import type { ApiSchemas, Profile, WorldItem } from '@/domain/records';
+
+type ProfileFields = ApiSchemas['SaveProfileRequest'];
 
 export interface WorldItemDraft extends Pick<WorldItem, 'id' | 'kind' | 'label'> {
     relation: string;
@@ -31,4 +34,12 @@ export function diffWorldItems(
         changedItems: differenceWith(items, initialItems, isEqual),
         deletedItems: differenceBy(initialItems, items, ({ id }) => id),
     };
+}
+
+/** Returns the `fields` that differ from `initialProfile`, so a save leaves another device's changes alone. */
+export function diffProfileFields(
+    initialProfile: Profile | null,
+    fields: ProfileFields,
+): Partial<ProfileFields> {
+    return omitBy(fields, (value, name) => isEqual(value, initialProfile?.[name]));
 }

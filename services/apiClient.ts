@@ -3,6 +3,7 @@ import {
     isAxiosError,
     isCancel,
     type AxiosInstance,
+    type AxiosResponse,
     type InternalAxiosRequestConfig,
 } from 'axios';
 
@@ -48,6 +49,14 @@ function toAppError(error: unknown): unknown {
     return body?.code
         ? new AppError(body.code, { status: error.response?.status, fieldErrors: body.fieldErrors })
         : new AppError(error.response?.status === 413 ? 'payload_too_large' : 'network');
+}
+
+/** A captive portal answers every request with status 200 and its own page, which the API never does. */
+function rejectWebPage(response: AxiosResponse): AxiosResponse {
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+        throw new AppError('network');
+    }
+    return response;
 }
 
 export function createApiClient(baseUrl: string, stores: Stores, session: SessionService): ApiClient {
@@ -116,6 +125,6 @@ export function createApiClient(baseUrl: string, stores: Stores, session: Sessio
     }
 
     http.interceptors.request.use(authorizeRequest);
-    http.interceptors.response.use(null, handleFailure);
+    http.interceptors.response.use(rejectWebPage, handleFailure);
     return { http, getAccessToken, renewAccessToken };
 }

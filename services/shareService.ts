@@ -1,9 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
-import { AppError } from '@/domain/errors';
 import type { ApiSchemas, Share } from '@/domain/records';
-import { approvedContentSchema } from '@/domain/recordSchemas';
 
 export type SharedContent = ApiSchemas['SharedContent'];
 
@@ -22,8 +20,5 @@ export function getSharedPath(token: string): string {
 }
 
 export async function fetchSharedContent(http: AxiosInstance, token: string): Promise<SharedContent> {
-    const { data } = await http.get<SharedContent>(getSharedPath(token));
-    // A captive portal answers every request with status 200 and its own page.
-    if (!approvedContentSchema.safeParse(data).success) throw new AppError('network');
-    return data;
+    return (await http.get<SharedContent>(getSharedPath(token))).data;
 }

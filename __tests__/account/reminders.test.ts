@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { range } from 'es-toolkit/math';
 
+import { getActivities } from '@/__tests__/support/activities';
 import { buildPlanDay, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import { getTodayActivities, startApp, TODAY, type DataApp } from '@/__tests__/support/startApp';
+import { startApp, TODAY_REF, type DataApp } from '@/__tests__/support/startApp';
 import { toClockTime } from '@/domain/plan/clockTime';
 import { listReminders } from '@/domain/plan/reminders';
 import { reminderStore } from '@/stores/reminderStore';
@@ -67,19 +68,19 @@ describe('the reminder scheduler', () => {
 
     it('reschedules when a time is changed offline', async () => {
         const app = await startWithReminder();
-        const [{ id, title }] = getTodayActivities(app.getData());
+        const [{ id, title }] = getActivities(app.getData());
         await app.setOnline(false);
 
-        await app.services.planActions.saveActivity(TODAY, id, { title, time: '11:15' });
+        await app.services.planActions.saveActivity(TODAY_REF, id, { title, time: '11:15' });
 
         expect(await getScheduledTimes(app)).toEqual(['11:15']);
     });
 
     it('cancels the reminder of an activity that is done', async () => {
         const app = await startWithReminder();
-        const [{ id }] = getTodayActivities(app.getData());
+        const [{ id }] = getActivities(app.getData());
 
-        await app.services.planActions.completeActivity(TODAY, id);
+        await app.services.planActions.completeActivity(TODAY_REF, id);
 
         expect(await getScheduledTimes(app)).toEqual([]);
     });

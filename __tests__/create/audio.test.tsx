@@ -4,6 +4,7 @@ import { actAndSettle, setAppState } from '@/__tests__/support/device';
 import { buildClonedVoice, buildCreation, buildUser, STOCK_VOICES } from '@/__tests__/support/factories';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
+import type { RenderAppOptions } from '@/__tests__/support/renderApp';
 
 import { renderChat, renderEditor } from './renderCreateScreens';
 
@@ -96,7 +97,7 @@ describe('dictation', () => {
 });
 
 describe('the voice picker', () => {
-    async function renderVoicePicker(options?: Parameters<typeof renderEditor>[1]) {
+    async function renderVoicePicker(options?: RenderAppOptions) {
         const app = await renderEditor(buildCreation({ voiceId: STOCK_VOICES[1].id }), options);
         await pressButton('Voice: Rowan');
         return app;

@@ -54,8 +54,8 @@ describe('unsaved text', () => {
         expect(findTextError(entry)).toEqual({ code: 'too_long', length: maxLength + 1, maxLength });
     });
 
-    it('requires a title', () => {
-        expect(findTextError(buildUnsavedText({ fieldName: 'title', text: ' ' }))).toEqual({
+    it.each([' ', '\u200b\u0000'])('rejects the blank title %j', (text) => {
+        expect(findTextError(buildUnsavedText({ fieldName: 'title', text }))).toEqual({
             code: 'required',
         });
     });

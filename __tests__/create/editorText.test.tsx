@@ -139,6 +139,15 @@ describe('approval', () => {
         expect(await screen.findByRole('button', { name: 'Start Player mode' })).toBeOnTheScreen();
     });
 
+    it('says in the Viewer that it is waiting for a connection', async () => {
+        await renderEditor(buildCreation(), { isOnline: false });
+
+        await pressButton('Approve');
+        await screen.findByRole('button', { name: 'Start Player mode' });
+
+        expect(screen.getByText('Waiting for connection.')).toBeOnTheScreen();
+    });
+
     it.each([
         ['1 page needs an image.', [{ imageState: 'failed' }, {}]],
         ['2 pages need words.', [{ text: '' }, { text: '' }]],

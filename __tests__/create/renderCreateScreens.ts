@@ -1,14 +1,12 @@
 import { buildCreation, buildProfile } from '@/__tests__/support/factories';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import type { Creation } from '@/domain/records';
-
-type RenderOptions = Parameters<typeof renderApp>[0];
 
 function buildProfiles() {
     return [buildProfile({ defaultOutfit: 'red hoodie' })];
 }
 
-export function renderChat(draft?: Creation, options?: RenderOptions) {
+export function renderChat(draft?: Creation, options?: RenderAppOptions) {
     return renderApp({
         url: draft ? `/create?creationId=${draft.id}` : '/create',
         profiles: buildProfiles(),
@@ -17,7 +15,7 @@ export function renderChat(draft?: Creation, options?: RenderOptions) {
     });
 }
 
-export async function renderEditor(creation = buildCreation(), options?: RenderOptions) {
+export async function renderEditor(creation = buildCreation(), options?: RenderAppOptions) {
     const url = `/creations/${creation.id}/edit`;
     const app = await renderApp({ url, profiles: buildProfiles(), creations: [creation], ...options });
     return { ...app, url, getStoredCreation: () => app.server.getData().creations[creation.id] };

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { getActivities } from '@/__tests__/support/activities';
+import { TODAY } from '@/__tests__/support/clock';
 import {
     buildApprovedCreation,
     buildClonedVoice,
@@ -16,13 +18,12 @@ import {
 import { createTestServer } from '@/__tests__/support/testPhone';
 import type { Records } from '@/dev/memoryServer/recordStore';
 import type { AccountData } from '@/domain/accountData';
-import { getPlanDayKey } from '@/domain/plan/planDays';
 import type { Activity, Creation, PageEdit } from '@/domain/records';
 import { applyWrite } from '@/domain/writes/applyWrites';
 import type { Write } from '@/domain/writes/writeSchema';
 
 const TIMESTAMP = '2027-01-11T09:00:00.000Z';
-const DAY = { profileId: PROFILE_ID, date: '2027-01-11' };
+const DAY = { profileId: PROFILE_ID, date: TODAY };
 const creationId = 'creation-1';
 
 function applyWrites(records: Records, ...writes: Write[]): AccountData {
@@ -30,10 +31,6 @@ function applyWrites(records: Records, ...writes: Write[]): AccountData {
         (data, write) => applyWrite(data, write, TIMESTAMP),
         createTestServer(records).getData(),
     );
-}
-
-function getActivities(data: AccountData): Activity[] {
-    return data.planDays[getPlanDayKey(DAY)]?.activities ?? [];
 }
 
 function buildSave(creation: Creation, pages: Pick<PageEdit, 'id' | 'text'>[]): Write {
@@ -81,22 +78,18 @@ describe('creation writes', () => {
     });
 
     it.each([
-        { change: 'nothing', editId: 'seen', imageKey: 'seen', expectedStatus: 'approved' },
-        { change: 'the text', editId: 'unseen', imageKey: 'seen', expectedStatus: 'ready_for_review' },
-        { change: 'a picture', editId: 'seen', imageKey: 'unseen', expectedStatus: 'ready_for_review' },
-    ])(
-        'leave an approval $expectedStatus when $change changed after the review',
-        ({ editId, imageKey, expectedStatus }) => {
-            const creation = buildCreation({ id: creationId, editId, pages: [{ imageKey }] });
+        ['nothing', 'seen', {}, 'approved'],
+        ['the text', 'unseen', {}, 'ready_for_review'],
+        ['a picture', 'seen', { imageKey: 'unseen' }, 'ready_for_review'],
+        ['a video', 'seen', { videoKey: 'unseen' }, 'ready_for_review'],
+    ])('decide an approval when %s changed after the review', (_change, editId, page, expectedStatus) => {
+        const creation = buildCreation({ id: creationId, editId, pages: [{ imageKey: 'seen', ...page }] });
+        const body = { editId: 'seen', imageKeys: ['seen'], videoKeys: [null] };
 
-            const data = applyWrites(
-                { creations: [creation] },
-                { type: 'approveCreation', creationId, body: { editId: 'seen', imageKeys: ['seen'] } },
-            );
+        const data = applyWrites({ creations: [creation] }, { type: 'approveCreation', creationId, body });
 
-            expect(data.creations[creationId]?.status).toBe(expectedStatus);
-        },
-    );
+        expect(data.creations[creationId]?.status).toBe(expectedStatus);
+    });
 
     it.each<[string, Records, Write, number]>([
         [

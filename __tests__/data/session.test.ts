@@ -1,13 +1,7 @@
+import { getActivityTitles, getServerTitles } from '@/__tests__/support/activities';
 import { buildApprovedCreation, buildCreation, buildUser, PASSWORD } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import {
-    advanceTime,
-    getTodayTitles,
-    holdNextBatch,
-    launchApp,
-    startApp,
-    type DataApp,
-} from '@/__tests__/support/startApp';
+import { advanceTime, holdNextBatch, launchApp, startApp, type DataApp } from '@/__tests__/support/startApp';
 import { createTestPhone, createTestServer } from '@/__tests__/support/testPhone';
 import type { Fault } from '@/dev/memoryServer/createMemoryServer';
 import type { Route } from '@/dev/memoryServer/http';
@@ -123,7 +117,7 @@ describe('token refresh', () => {
             await advanceTime(1_000);
 
             expect(app.getSessionStatus()).toBe('signed_in');
-            expect(getTodayTitles(app.server.getData())).toEqual(['Swim']);
+            expect(getServerTitles(app)).toEqual(['Swim']);
         },
     );
 
@@ -161,7 +155,7 @@ describe('token refresh', () => {
         releaseResponses();
         await advanceTime(60_000);
 
-        expect(getTodayTitles(app.server.getData())).toEqual([]);
+        expect(getServerTitles(app)).toEqual([]);
     });
 });
 
@@ -172,7 +166,7 @@ describe('an expired session', () => {
         await app.restart();
 
         expect(app.getSessionStatus()).toBe('expired');
-        expect(getTodayTitles(app.getData())).toEqual(['Swim']);
+        expect(getActivityTitles(app.getData())).toEqual(['Swim']);
     });
 
     it('sends the queued writes when the same user signs in', async () => {
@@ -180,7 +174,7 @@ describe('an expired session', () => {
 
         await app.signIn();
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Swim']);
+        expect(getServerTitles(app)).toEqual(['Swim']);
     });
 
     it('removes the data, the media and the queued writes when another user signs in', async () => {

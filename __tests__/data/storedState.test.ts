@@ -1,6 +1,7 @@
 import storedValues from '@/__tests__/data/fixtures/entriesWithoutOptionalFeatures.json';
+import { getActivityTitles, getServerTitles } from '@/__tests__/support/activities';
 import { buildCreation, buildPlanDay } from '@/__tests__/support/factories';
-import { getTodayTitles, launchApp, startApp, type DataApp } from '@/__tests__/support/startApp';
+import { launchApp, startApp, type DataApp } from '@/__tests__/support/startApp';
 import { createTestPhone, createTestServer } from '@/__tests__/support/testPhone';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
 import { appearanceStore, selectedProfileStore } from '@/stores/preferenceStores';
@@ -38,7 +39,7 @@ describe('a corrupt replica', () => {
     it('keeps the readable records available offline', async () => {
         const app = await restartWithCorruptCreation('{');
 
-        expect(getTodayTitles(app.getData())).toEqual(['Breakfast', 'Swim']);
+        expect(getActivityTitles(app.getData())).toEqual(['Breakfast', 'Swim']);
     });
 
     it('keeps the write queue', async () => {
@@ -46,7 +47,7 @@ describe('a corrupt replica', () => {
 
         await app.setOnline(true);
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Breakfast', 'Swim']);
+        expect(getServerTitles(app)).toEqual(['Breakfast', 'Swim']);
     });
 });
 

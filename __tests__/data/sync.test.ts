@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { getActivityTitles } from '@/__tests__/support/activities';
 import { buildCreation, buildDraftCreation, buildPlanDay } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import { advanceTime, getTodayTitles, startApp, type DataApp } from '@/__tests__/support/startApp';
+import { advanceTime, startApp, type DataApp } from '@/__tests__/support/startApp';
 import type { Creation } from '@/domain/records';
 
 async function setPushConnection(app: DataApp, isConnected: boolean): Promise<void> {
@@ -130,7 +131,7 @@ describe('sync', () => {
         app.phone.disk.isFull = false;
         await app.sync();
 
-        expect(getTodayTitles(app.getData())).toEqual(['Swim']);
+        expect(getActivityTitles(app.getData())).toEqual(['Swim']);
     });
 });
 

@@ -1,21 +1,21 @@
+import {
+    getActivities,
+    getActivityTitles,
+    getServerActivities,
+    getServerTitles,
+} from '@/__tests__/support/activities';
 import { buildDraftCreation, buildPlanDay, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
-import {
-    advanceTime,
-    getTodayActivities,
-    getTodayTitles,
-    startApp,
-    TODAY,
-} from '@/__tests__/support/startApp';
+import { advanceTime, startApp, TODAY_REF } from '@/__tests__/support/startApp';
 
 describe('write queue', () => {
     it('shows a write synchronously', async () => {
         const app = await startApp();
 
-        const stored = app.services.planActions.saveActivity(TODAY, 'activity-1', { title: 'Swim' });
+        const stored = app.services.planActions.saveActivity(TODAY_REF, 'activity-1', { title: 'Swim' });
 
-        expect(getTodayTitles(app.getData())).toEqual(['Swim']);
+        expect(getActivityTitles(app.getData())).toEqual(['Swim']);
         await stored;
     });
 
@@ -31,13 +31,13 @@ describe('write queue', () => {
         await app.restart();
         await app.setOnline(true);
 
-        expect(getTodayTitles(app.server.getData())).toEqual(titles);
+        expect(getServerTitles(app)).toEqual(titles);
     });
 
     it('never shows the old state between acceptance and the next sync', async () => {
         const app = await startApp();
         const shownTitles = new Set<string>();
-        app.services.stores.accountData.subscribe((data) => shownTitles.add(getTodayTitles(data).join()));
+        app.services.stores.accountData.subscribe((data) => shownTitles.add(getActivityTitles(data).join()));
         app.server.failNextRequest('GET /sync', 'network');
 
         await app.addActivity('Swim');
@@ -58,7 +58,7 @@ describe('write queue', () => {
         releaseResponses();
         await flushPromises();
 
-        expect(getTodayTitles(app.getData())).toEqual(['Swim']);
+        expect(getActivityTitles(app.getData())).toEqual(['Swim']);
     });
 
     it('stores an activity exactly once after a 503, a kill and a recovery', async () => {
@@ -70,7 +70,7 @@ describe('write queue', () => {
         app.server.setOutage(null);
         await advanceTime(1_000);
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Swim']);
+        expect(getServerTitles(app)).toEqual(['Swim']);
         expect(app.getQueue()).toEqual([]);
     });
 
@@ -119,13 +119,13 @@ describe('write queue', () => {
         const activities = [{ id: 'first' }, { id: 'second' }, { id: 'third' }];
         const app = await startApp({ planDays: [buildPlanDay({ activities })] });
         await app.setOnline(false);
-        await app.services.planActions.reorderActivities(TODAY, ['third', 'first', 'second']);
+        await app.services.planActions.reorderActivities(TODAY_REF, ['third', 'first', 'second']);
 
         await app.restart();
         await app.setOnline(true);
 
         expect(app.getQueue()).toEqual([]);
-        expect(getTodayActivities(app.getData())).toMatchObject([
+        expect(getActivities(app.getData())).toMatchObject([
             { id: 'third', state: 'current' },
             { id: 'first', state: 'locked' },
             { id: 'second', state: 'locked' },
@@ -136,14 +136,14 @@ describe('write queue', () => {
         const planDay = buildPlanDay({ activities: [{ id: 'first' }] });
         const app = await startApp({ planDays: [planDay] });
         app.server.setHandler('PUT /activities/{id}/completion', () => ({ status: 502 }));
-        await app.services.planActions.completeActivity(TODAY, 'first');
+        await app.services.planActions.completeActivity(TODAY_REF, 'first');
 
         app.server.putRecords({
             planDays: [buildPlanDay({ ...planDay, activities: [{ id: 'first', title: 'Brunch' }] })],
         });
         await app.sync();
 
-        expect(getTodayActivities(app.getData())).toMatchObject([{ title: 'Brunch', state: 'done' }]);
+        expect(getActivities(app.getData())).toMatchObject([{ title: 'Brunch', state: 'done' }]);
     });
 
     it('copies activities without their ids and progress', async () => {
@@ -153,9 +153,9 @@ describe('write queue', () => {
         });
         const app = await startApp({ planDays: [planDay] });
 
-        await app.services.planActions.copyActivities(TODAY, planDay.activities, []);
+        await app.services.planActions.copyActivities(TODAY_REF, planDay.activities, []);
 
-        const [copy] = getTodayActivities(app.getData());
+        const [copy] = getActivities(app.getData());
         expect(copy).toMatchObject({ title: 'Swim', completedAt: null });
         expect(copy?.id).not.toBe('first');
     });
@@ -169,7 +169,7 @@ describe('write queue on a full disk', () => {
         await expect(app.addActivity('Swim')).rejects.toMatchObject({ code: 'storage_full' });
 
         await flushPromises();
-        expect([getTodayTitles(app.getData()), getTodayTitles(app.server.getData())]).toEqual([[], []]);
+        expect([getActivityTitles(app.getData()), getServerTitles(app)]).toEqual([[], []]);
     });
 
     it('keeps the earlier save when a merge cannot be stored', async () => {
@@ -178,12 +178,12 @@ describe('write queue on a full disk', () => {
         const activityId = await app.addActivity('Swim');
         app.phone.disk.isFull = true;
         await expect(
-            app.services.planActions.saveActivity(TODAY, activityId, { title: 'Run' }),
+            app.services.planActions.saveActivity(TODAY_REF, activityId, { title: 'Run' }),
         ).rejects.toThrow();
 
         await app.setOnline(true);
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Swim']);
+        expect(getServerTitles(app)).toEqual(['Swim']);
     });
 
     it('rejects the import of a photo and queues no upload', async () => {
@@ -201,10 +201,10 @@ describe('write queue on a full disk', () => {
         const app = await startApp({ planDays: [buildPlanDay({ activities: [{ id: 'first' }] })] });
         app.phone.disk.isFull = true;
 
-        await app.services.planActions.completeActivity(TODAY, 'first');
+        await app.services.planActions.completeActivity(TODAY_REF, 'first');
         await flushPromises();
 
-        expect(getTodayActivities(app.getData())).toMatchObject([{ state: 'done' }]);
-        expect(getTodayActivities(app.server.getData())).toMatchObject([{ state: 'done' }]);
+        expect(getActivities(app.getData())).toMatchObject([{ state: 'done' }]);
+        expect(getServerActivities(app)).toMatchObject([{ state: 'done' }]);
     });
 });

@@ -1,6 +1,7 @@
+import { getActivityTitles, getServerTitles } from '@/__tests__/support/activities';
 import { buildCreation, buildDraftCreation, PROFILE_ID } from '@/__tests__/support/factories';
 import { flushPromises } from '@/__tests__/support/launchServices';
-import { advanceTime, getTodayTitles, startApp, TODAY, type DataApp } from '@/__tests__/support/startApp';
+import { advanceTime, startApp, TODAY_REF, type DataApp } from '@/__tests__/support/startApp';
 import type { Fault } from '@/dev/memoryServer/createMemoryServer';
 
 const SAVE_ACTIVITY = 'PUT /activities/{id}';
@@ -44,6 +45,15 @@ describe('a write without a usable response', () => {
         expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
     });
 
+    it('stays queued when a captive portal answers with status 200', async () => {
+        const app = await startApp();
+        app.server.setHandler(SAVE_ACTIVITY, () => ({ status: 200, body: '<html>Sign in to Wi-Fi</html>' }));
+
+        await app.addActivity('Swim');
+
+        expect(app.getQueue()).toMatchObject([{ status: 'sent' }]);
+    });
+
     it('is repeated at once when a sync succeeds', async () => {
         const app = await startApp();
         app.server.failNextRequest(SAVE_ACTIVITY, 'unavailable');
@@ -51,7 +61,7 @@ describe('a write without a usable response', () => {
 
         await app.sync();
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Swim']);
+        expect(getServerTitles(app)).toEqual(['Swim']);
     });
 
     it('holds back the writes after it', async () => {
@@ -62,7 +72,7 @@ describe('a write without a usable response', () => {
         await app.addActivity('Lunch');
         await advanceTime(1_000);
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Swim', 'Lunch']);
+        expect(getServerTitles(app)).toEqual(['Swim', 'Lunch']);
     });
 });
 
@@ -143,7 +153,7 @@ describe('a write that fails with another 4xx', () => {
 
         await app.addActivity('Lunch');
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Lunch']);
+        expect(getServerTitles(app)).toEqual(['Lunch']);
     });
 
     it('does not keep consent from being withdrawn', async () => {
@@ -163,7 +173,7 @@ describe('a write that fails with another 4xx', () => {
         app.server.failNextRequest('POST /media', { status: 415, code: 'unsupported_media' });
 
         const imageKey = await app.services.media.importMedia('file:///cache/picked.jpg');
-        await app.services.planActions.saveActivity(TODAY, 'activity-1', { title: 'Swim', imageKey });
+        await app.services.planActions.saveActivity(TODAY_REF, 'activity-1', { title: 'Swim', imageKey });
         await flushPromises();
 
         expect(app.getQueue().map(({ status }) => status)).toEqual(['failed', 'unsent']);
@@ -171,7 +181,7 @@ describe('a write that fails with another 4xx', () => {
 
     it('is sent by Retry, followed by the writes that waited for it', async () => {
         const { app, activityId, writeId } = await startWithFailedActivity();
-        await app.services.planActions.completeActivity(TODAY, activityId);
+        await app.services.planActions.completeActivity(TODAY_REF, activityId);
 
         app.services.writeQueue.retryWrite(writeId);
         await flushPromises();
@@ -187,16 +197,16 @@ describe('a write that fails with another 4xx', () => {
         app.services.writeQueue.discardWrite(writeId);
         await app.restart();
 
-        expect(getTodayTitles(app.getData())).toEqual([]);
+        expect(getActivityTitles(app.getData())).toEqual([]);
     });
 
     it('is replaced by a corrected save', async () => {
         const { app, activityId } = await startWithFailedActivity();
 
-        await app.services.planActions.saveActivity(TODAY, activityId, { title: 'Run' });
+        await app.services.planActions.saveActivity(TODAY_REF, activityId, { title: 'Run' });
         await flushPromises();
 
-        expect(getTodayTitles(app.server.getData())).toEqual(['Run']);
+        expect(getServerTitles(app)).toEqual(['Run']);
         expect(app.getQueue()).toEqual([]);
     });
 });

@@ -2,18 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '@/__tests__/support/factories';
 import { pressButton } from '@/__tests__/support/pressControl';
-import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import type { Creation } from '@/domain/records';
-
-type RenderOptions = Parameters<typeof renderApp>[0];
 
 const OPTIONS_LABEL_PREFIX = /^Options for /;
 
-export function renderLibrary(creations: Creation[], options?: RenderOptions): Promise<TestApp> {
+export function renderLibrary(creations: Creation[], options?: RenderAppOptions): Promise<TestApp> {
     return renderApp({ url: '/library', profiles: [buildProfile()], creations, ...options });
 }
 
-export async function renderActions(creation: Creation, options?: RenderOptions): Promise<TestApp> {
+export async function renderActions(creation: Creation, options?: RenderAppOptions): Promise<TestApp> {
     const app = await renderLibrary([creation], options);
     await pressButton(`Options for ${creation.title}`);
     return app;

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getServerActivities, getServerTitles, renderPlan, TODAY } from '@/__tests__/plan/renderPlan';
+import { renderPlan } from '@/__tests__/plan/renderPlan';
+import { getServerActivities, getServerTitles } from '@/__tests__/support/activities';
+import { TODAY } from '@/__tests__/support/clock';
 import {
     buildApprovedCreation,
     buildCreation,
@@ -9,6 +11,7 @@ import {
     buildWorldItem,
 } from '@/__tests__/support/factories';
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
+import type { RenderAppOptions } from '@/__tests__/support/renderApp';
 import { shiftDate } from '@/domain/plan/planDates';
 import limits from '@/generated/limits.json';
 
@@ -17,7 +20,7 @@ jest.mock('@/native/photoPicker', () => ({ pickPhoto: async () => 'file:///cache
 
 const YESTERDAY = shiftDate(TODAY, -1);
 
-async function openNewActivity(options: Parameters<typeof renderPlan>[1] = {}) {
+async function openNewActivity(options: RenderAppOptions = {}) {
     const app = await renderPlan([], options);
     await pressButton('Add an activity');
     return app;

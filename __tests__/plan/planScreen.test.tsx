@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { getServerActivities, getServerTitles, renderPlan, TODAY } from '@/__tests__/plan/renderPlan';
+import { renderPlan } from '@/__tests__/plan/renderPlan';
+import { getServerActivities, getServerTitles } from '@/__tests__/support/activities';
+import { TODAY } from '@/__tests__/support/clock';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildPlanDay } from '@/__tests__/support/factories';
 import { pressButton, pressControl } from '@/__tests__/support/pressControl';

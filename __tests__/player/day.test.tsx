@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getServerActivities } from '@/__tests__/support/activities';
 import { setAppState } from '@/__tests__/support/device';
 import {
     buildApprovedCreation,
@@ -7,13 +8,16 @@ import {
     buildPlanDay,
     buildProfile,
 } from '@/__tests__/support/factories';
+import { pressControl } from '@/__tests__/support/pressControl';
+import type { TestApp } from '@/__tests__/support/renderApp';
+import type { Activity } from '@/domain/records';
 
 import {
     advanceTime,
     buildProfileWithSettings,
     buildRoutine,
+    exitPlayerMode,
     getButton,
-    getServerActivities,
     getSpokenTexts,
     pressButtons,
     pressWithoutPause,
@@ -143,6 +147,45 @@ describe('a linked activity', () => {
         expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
     });
 
+    it('is completed by its open routine after the creation is deleted', async () => {
+        const app = await renderPlanPlayer(linkedActivities, { creations: [routine] });
+        await pressButtons('Start');
+        const unlinkedActivities = getServerActivities(app).map((activity) => ({
+            ...activity,
+            creationId: null,
+        }));
+
+        await app.pushRecords({
+            deletions: [{ recordType: 'creation', id: routine.id }],
+            planDays: [buildPlanDay({ activities: unlinkedActivities })],
+        });
+        await pressButtons('Done', 'Done', 'Done', 'Back to my day');
+
+        expectCurrentActivity('Lunch');
+    });
+
+    it('sends no completion when it is deleted during its routine', async () => {
+        const app = await renderPlanPlayer(linkedActivities, { creations: [routine] });
+        await pressButtons('Start');
+
+        await app.pushRecords({ planDays: [buildPlanDay()] });
+        await pressButtons('Done', 'Done', 'Done');
+
+        expect(app.server.getRequests('PUT /activities/{id}/completion')).toEqual([]);
+    });
+
+    it('begins at its first step after the creator resets the day', async () => {
+        await renderPlanPlayer([{ title: 'Breakfast' }, ...linkedActivities], { creations: [routine] });
+        await pressButtons('Done', 'Start', 'Done');
+        await exitPlayerMode();
+        await pressControl('tab', 'Plan');
+
+        await pressButtons('Day options', 'Reset the day', 'Reset');
+        await pressButtons('Start', 'Got it', 'Done', 'Start');
+
+        expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+    });
+
     it('can be completed with Done after its creation is deleted', async () => {
         const app = await renderPlanPlayer(linkedActivities, { creations: [routine] });
 
@@ -199,6 +242,31 @@ describe('a change of plan', () => {
         expect(getSpokenTexts()).toEqual(['The plan has changed. Not today: Swimming. Now: Library']);
     });
 
+    async function replaceFirstActivity(app: TestApp, replacement: Partial<Activity>): Promise<void> {
+        const [{ id, title, imageKey }] = getServerActivities(app);
+        const activity = { id, replacedActivity: { title, imageKey }, ...replacement };
+        await app.pushRecords({ planDays: [buildPlanDay({ activities: [activity] })] });
+    }
+
+    it('is not completed by the routine of the activity that it replaced', async () => {
+        const app = await renderPlanPlayer(linkedActivities, { creations: [routine] });
+        await pressButtons('Start', 'Done');
+
+        await replaceFirstActivity(app, { title: 'Library' });
+        await pressButtons('Done', 'Done', 'Back to my day');
+
+        expectCurrentActivity('Library');
+    });
+
+    it('does not inherit the running timer of the activity that it replaced', async () => {
+        const app = await renderPlanPlayer([{ title: 'Swimming', timerSeconds: 600 }]);
+        await pressButtons(/^Start timer/);
+
+        await replaceFirstActivity(app, { title: 'Library', timerSeconds: 300 });
+
+        expect(getButton(/^Start timer/)).toHaveTextContent('5:00 left');
+    });
+
     it('is shown on the completion screen when the last activity was canceled', async () => {
         await renderPlanPlayer([{ title: 'Lunch' }, canceledActivity]);
 
@@ -209,16 +277,16 @@ describe('a change of plan', () => {
 });
 
 describe('a new date', () => {
-    const planDays = [buildPlanDay({ date: '2026-01-06', activities: [{ title: 'Tuesday breakfast' }] })];
+    const planDays = [buildPlanDay({ date: '2027-01-12', activities: [{ title: 'Tuesday breakfast' }] })];
 
     async function resumeOnTuesday(): Promise<void> {
         await setAppState('background');
-        jest.setSystemTime(new Date('2026-01-06T07:00'));
+        jest.setSystemTime(new Date('2027-01-12T07:00'));
         await setAppState('active');
     }
 
     it("shows the new day's plan at midnight", async () => {
-        jest.setSystemTime(new Date('2026-01-05T23:59'));
+        jest.setSystemTime(new Date('2027-01-11T23:59'));
         await renderPlanPlayer(activities, { planDays });
 
         await advanceTime(60_000);

@@ -5,23 +5,25 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { requestReview } from 'expo-store-review';
 import { BackHandler } from 'react-native';
 
-import { actAndSettle, openLink, pressAndroidBack } from '@/__tests__/support/device';
-import { buildProfile, PASSWORD, PROFILE_ID } from '@/__tests__/support/factories';
+import { actAndSettle, pressAndroidBack } from '@/__tests__/support/device';
+import { buildPlanDay, buildProfile, PASSWORD, PROFILE_ID } from '@/__tests__/support/factories';
 import { enterText } from '@/__tests__/support/pressControl';
 import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
 import { showToast } from '@/native/showToast';
-import { playerPinStore } from '@/stores/playerStore';
+import { playerPinStore, playerTipStore } from '@/stores/playerStore';
 
 import {
     advanceTime,
     buildRoutine,
     exitPlayerMode,
+    expectPlayerMode,
     getButton,
     invokeGateAction,
     pressButtons,
     renderCreationPlayer,
     renderPlanPlayer,
     setUpPlayerTests,
+    startFromViewer,
 } from './playerSupport';
 
 jest.mock('expo-speech');
@@ -34,7 +36,6 @@ jest.mock('expo-store-review', () => ({
 setUpPlayerTests();
 
 const routine = buildRoutine();
-const LINKS = ['/library', '/sign-in', '/s/token', '/unknown/path', '/_sitemap'];
 
 function sendGateEvent(eventName: string, nativeEvent: object = {}): Promise<void> {
     return actAndSettle(() =>
@@ -45,28 +46,19 @@ function sendGateEvent(eventName: string, nativeEvent: object = {}): Promise<voi
     );
 }
 
-/** In development, React Navigation logs an error for a link to a guarded route. */
-async function openGuardedLink(url: string): Promise<void> {
-    const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    await openLink(url);
-    logError.mockRestore();
-}
-
-function expectPlayerMode(): void {
-    expect(getButton('Break')).toBeOnTheScreen();
-}
-
 function expectHome(): void {
     expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 }
 
-async function startFromViewer(): Promise<TestApp> {
-    const app = await renderApp({ profiles: [buildProfile()], creations: [routine] });
-    await pressButtons(/^Washing hands/, 'Start Player mode', 'Got it');
-    return app;
-}
-
 describe('Player mode', () => {
+    it('names the exit action in words, because VoiceOver says the name', async () => {
+        await startFromViewer();
+
+        expect(getButton('Leave Player mode')).toHaveProp('accessibilityActions', [
+            { name: 'Leave Player mode', label: 'Leave Player mode' },
+        ]);
+    });
+
     it('ignores Android Back', async () => {
         const exitApp = jest.spyOn(BackHandler, 'exitApp');
         await startFromViewer();
@@ -75,54 +67,6 @@ describe('Player mode', () => {
 
         expectPlayerMode();
         expect(exitApp).not.toHaveBeenCalled();
-    });
-
-    it.each(LINKS)('ignores a link to %s', async (url) => {
-        await renderCreationPlayer(routine);
-
-        await openGuardedLink(url);
-
-        expectPlayerMode();
-    });
-
-    it.each(LINKS)('reopens when a link to %s launches the app', async (url) => {
-        await renderCreationPlayer(routine, { url });
-
-        expectPlayerMode();
-    });
-
-    it('reopens at the same step of the same activity after an offline restart', async () => {
-        const app = await renderPlanPlayer([{}, { creationId: routine.id }], {
-            creations: [routine],
-            isOnline: false,
-        });
-        await pressButtons('Done', 'Start', 'Done');
-
-        await app.restart();
-
-        expect(screen.getByText('I use soap.')).toBeOnTheScreen();
-    });
-
-    it('asks for sign-in only after the gate when the session expires', async () => {
-        const app = await renderCreationPlayer(routine);
-        app.server.revokeSessions();
-        await app.pushRecords({});
-
-        await app.restart();
-        await pressButtons('Done');
-        await exitPlayerMode();
-
-        expect(getButton(/sign in/i)).toBeOnTheScreen();
-    });
-
-    it("does not restore the creator's screens when the session expired meanwhile", async () => {
-        const app = await startFromViewer();
-        app.server.revokeSessions();
-        await app.pushRecords({});
-
-        await exitPlayerMode();
-
-        expect(getButton(/sign in/i)).toBeOnTheScreen();
     });
 
     it('can still be left after its profile is deleted', async () => {
@@ -163,10 +107,35 @@ describe('Player mode', () => {
         await pressButtons('Done');
         await exitPlayerMode();
 
-        jest.setSystemTime(new Date('2026-01-06T08:00'));
+        jest.setSystemTime(new Date('2027-01-12T08:00'));
         await pressButtons('Start Player mode');
 
         expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+    });
+});
+
+describe('a dialog that is open when Player mode starts', () => {
+    beforeEach(async () => {
+        await renderApp({
+            profiles: [buildProfile()],
+            planDays: [buildPlanDay({ activities: [{}] })],
+            prepare: ({ services }) =>
+                services.stores.persisted.getStore(playerTipStore).setState({ hasSeenTip: true }),
+        });
+        const startButton = getButton('Start the day');
+        await pressButtons('Open menu', 'Sign out');
+        await actAndSettle(() => fireEvent.press(startButton));
+    });
+
+    it('is not shown in Player mode', () => {
+        expectPlayerMode();
+        expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+    });
+
+    it('does not return after the gate', async () => {
+        await exitPlayerMode();
+
+        expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
     });
 });
 
@@ -222,15 +191,6 @@ describe('the gate', () => {
         await exitPlayerMode();
 
         expectHome();
-    });
-
-    it.each(LINKS)('returns the creator to the screen they left, despite a link to %s', async (url) => {
-        await startFromViewer();
-        await openGuardedLink(url);
-
-        await exitPlayerMode();
-
-        expect(getButton('Start Player mode')).toBeOnTheScreen();
     });
 
     it('requests a review for a completed routine only once it is passed', async () => {

@@ -7,8 +7,6 @@ import { getRemainingMs, toggleTimer, UNSTARTED_TIMER } from '@/domain/player/vi
 const completedAt = '2026-01-05T08:00:00.000Z';
 
 describe('createTapDebounce', () => {
-    afterEach(() => jest.useRealTimers());
-
     it.each([
         ['a second tap after 699 ms', [0, 699], [true, false]],
         ['a second tap after 700 ms', [0, 700], [true, true]],

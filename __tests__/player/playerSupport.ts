@@ -1,32 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
+import { installFakeTimers, TODAY } from '@/__tests__/support/clock';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildPlanDay, buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
-import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import { TAP_PAUSE_MS } from '@/domain/player/tapDebounce';
 import type { Activity, Creation, PlayerSettings, Profile } from '@/domain/records';
 import { DEFAULT_PLAYER_SETTINGS } from '@/domain/records';
 import { createPlayerSession, playerStore, type PlayerTarget } from '@/stores/playerStore';
 
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-/** A Monday. */
-export const TODAY = '2026-01-05';
-
-/** Freezes the clock on the morning of `TODAY`. The test file must call `jest.mock('expo-speech')`. */
+/** Freezes the clock. The test file must call `jest.mock('expo-speech')`. */
 export function setUpPlayerTests(): void {
     beforeEach(() => {
-        jest.useFakeTimers({
-            now: new Date(`${TODAY}T08:00`),
-            doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-        });
+        installFakeTimers();
         jest.clearAllMocks();
         jest.mocked(Speech.speak).mockImplementation((_text, options) => options?.onDone?.());
         jest.mocked(Speech.stop).mockResolvedValue();
-    });
-    afterEach(() => {
-        jest.useRealTimers();
     });
 }
 
@@ -39,7 +29,7 @@ export function buildProfileWithSettings(settings: Partial<PlayerSettings>): Pro
     return buildProfile({ playerSettings: { ...DEFAULT_PLAYER_SETTINGS, ...settings } });
 }
 
-function renderPlayer(target: PlayerTarget, { prepare, ...options }: AppOptions): Promise<TestApp> {
+function renderPlayer(target: PlayerTarget, { prepare, ...options }: RenderAppOptions): Promise<TestApp> {
     return renderApp({
         profiles: [buildProfile()],
         ...options,
@@ -51,7 +41,7 @@ function renderPlayer(target: PlayerTarget, { prepare, ...options }: AppOptions)
     });
 }
 
-export function renderCreationPlayer(creation: Creation, options: AppOptions = {}): Promise<TestApp> {
+export function renderCreationPlayer(creation: Creation, options: RenderAppOptions = {}): Promise<TestApp> {
     return renderPlayer(
         { kind: 'creation', profileId: PROFILE_ID, creationId: creation.id },
         { creations: [creation], ...options },
@@ -60,14 +50,10 @@ export function renderCreationPlayer(creation: Creation, options: AppOptions = {
 
 export function renderPlanPlayer(
     activities: Partial<Activity>[],
-    options: AppOptions = {},
+    options: RenderAppOptions = {},
 ): Promise<TestApp> {
     const planDays = [buildPlanDay({ activities }), ...(options.planDays ?? [])];
     return renderPlayer({ kind: 'plan', profileId: PROFILE_ID, date: TODAY }, { ...options, planDays });
-}
-
-export function getServerActivities(app: TestApp): Activity[] {
-    return app.server.getData().planDays[`${PROFILE_ID}/${TODAY}`]?.activities ?? [];
 }
 
 export function getButton(name: string | RegExp): ReturnType<typeof screen.getByRole> {
@@ -103,4 +89,14 @@ export function invokeGateAction(): Promise<void> {
 export async function exitPlayerMode(): Promise<void> {
     await invokeGateAction();
     await pressButtons('Leave');
+}
+
+export function expectPlayerMode(): void {
+    expect(getButton('Break')).toBeOnTheScreen();
+}
+
+export async function startFromViewer(): Promise<TestApp> {
+    const app = await renderApp({ profiles: [buildProfile()], creations: [buildRoutine()] });
+    await pressButtons(/^Washing hands/, 'Start Player mode', 'Got it');
+    return app;
 }

@@ -11,7 +11,7 @@ import {
     STOCK_VOICES,
 } from '@/__tests__/support/factories';
 import { enterText, pressButton, pressControl } from '@/__tests__/support/pressControl';
-import { renderApp, type TestApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import limits from '@/generated/limits.json';
 
 jest.mock('@/native/permissions', () => ({ requestPermission: async () => true }));
@@ -20,11 +20,11 @@ jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => undefined 
 
 const ADD_WORLD_ITEM = 'Add a person, pet, place or thing';
 
-function openSavedProfile(options: Parameters<typeof renderApp>[0] = {}) {
+function openSavedProfile(options: RenderAppOptions = {}) {
     return renderApp({ url: `/profiles/${PROFILE_ID}`, profiles: [buildProfile()], ...options });
 }
 
-async function fillNewProfile(options: Parameters<typeof renderApp>[0] = {}) {
+async function fillNewProfile(options: RenderAppOptions = {}) {
     const app = await renderApp({ url: '/profiles/new', ...options });
     await enterText('Name', 'Leo');
     await addPhoto('Add main photo');
@@ -126,6 +126,7 @@ describe('the fields of a profile', () => {
 
     it.each([
         ['Name', '   ', 'A name is required.'],
+        ['Name', '\u200b\u0000\u200b', 'A name is required.'],
         ['Name', 'a'.repeat(41), 'Use 40 characters or fewer.'],
         ['Birth year (optional)', '19', /^Enter a year from 1900/],
         ['Birth year (optional)', '1899', /^Enter a year from 1900/],
@@ -148,6 +149,18 @@ describe('the fields of a profile', () => {
         await pressButton('Keep editing');
 
         expect(screen.getByLabelText('Usual outfit')).toHaveDisplayValue('Red hoodie');
+    });
+
+    it('keep the changes that another device made to other fields', async () => {
+        const app = await openSavedProfile();
+        await enterText('Usual outfit', 'Red hoodie');
+        await app.pushRecords({ profiles: [buildProfile({ name: 'Mia', pronouns: 'she/her' })] });
+
+        await pressButton('Save');
+
+        expect(getProfiles(app)).toMatchObject([
+            { name: 'Mia', pronouns: 'she/her', defaultOutfit: 'Red hoodie' },
+        ]);
     });
 
     it('save the default voice', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PaidTier } from '@/domain/account/billing';
-import { deriveActivityStates, toPlanDate } from '@/domain/plan/planDays';
+import { deriveActivityStates } from '@/domain/plan/planDays';
 import {
     DEFAULT_PLAYER_SETTINGS,
     type Activity,
@@ -16,6 +16,8 @@ import {
     type Voice,
     type WorldItem,
 } from '@/domain/records';
+
+import { NOW, TODAY } from './clock';
 
 const TIMESTAMP = '2026-01-05T08:00:00.000Z';
 const USER_ID = '10000000-0000-4000-8000-000000000001';
@@ -80,7 +82,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
         namePronunciation: null,
         playerSettings: DEFAULT_PLAYER_SETTINGS,
         // The default profile is the oldest, and therefore the selected one.
-        createdAt: overrides.id === undefined ? TIMESTAMP : new Date().toISOString(),
+        createdAt: overrides.id === undefined ? TIMESTAMP : NOW.toISOString(),
         updatedAt: TIMESTAMP,
         ...overrides,
     };
@@ -234,7 +236,7 @@ export function buildPlanDay({ activities = [], ...overrides }: PlanDayOverrides
     return {
         id: randomUUID(),
         profileId: PROFILE_ID,
-        date: toPlanDate(new Date()),
+        date: TODAY,
         activities: deriveActivityStates(activities.map(buildActivity)),
         ...overrides,
     };

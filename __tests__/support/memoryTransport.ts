@@ -47,7 +47,7 @@ export function createAxiosAdapter(sendRequest: SendRequest): AxiosAdapter {
             status: result.status,
             statusText: '',
             data: JSON.stringify(result.body),
-            headers: {},
+            headers: { 'content-type': typeof result.body === 'string' ? 'text/html' : 'application/json' },
             config,
         };
         if (result.status >= 400) {

@@ -23,7 +23,7 @@ function replaceRouteContext(): void {
     jest.requireMock('@/providers/routeContext').routeContext = contextCopy;
 }
 
-interface RenderAppOptions extends Records {
+export interface RenderAppOptions extends Records {
     url?: string;
     /** `synced` (the default) starts signed in with the records and their media on the phone. */
     session?: 'synced' | 'unsynced' | 'signed_out';

@@ -1,27 +1,20 @@
 import { environmentManager, onlineManager } from '@tanstack/react-query';
 
-import { buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
-import {
-    flushPromises,
-    launchServices,
-    signIn,
-    type RunningServices,
-} from '@/__tests__/support/launchServices';
-import { createTestPhone, createTestServer, type TestPhone } from '@/__tests__/support/testPhone';
 import type { MemoryServer } from '@/dev/memoryServer/createMemoryServer';
 import type { Records } from '@/dev/memoryServer/recordStore';
 import type { AccountData } from '@/domain/accountData';
-import { getPlanDayKey, toPlanDate } from '@/domain/plan/planDays';
-import type { Activity } from '@/domain/records';
 import type { QueuedWrite } from '@/domain/writes/queuedWrite';
 import { getSessionStatus, type SessionStatus } from '@/stores/sessionStore';
 
-const NOW = new Date(2027, 0, 11, 9);
+import { installFakeTimers, TODAY } from './clock';
+import { buildProfile, PROFILE_ID } from './factories';
+import { flushPromises, launchServices, signIn, type RunningServices } from './launchServices';
+import { createTestPhone, createTestServer, type TestPhone } from './testPhone';
 
-export const TODAY = { profileId: PROFILE_ID, date: toPlanDate(NOW) };
+export const TODAY_REF = { profileId: PROFILE_ID, date: TODAY };
 
 beforeEach(() => {
-    jest.useFakeTimers({ now: NOW, doNotFake: ['setImmediate', 'nextTick'] });
+    installFakeTimers();
     // Without a `window`, TanStack Query assumes a server and never polls.
     environmentManager.setIsServer(() => false);
 });
@@ -48,14 +41,6 @@ export interface DataApp {
     restart: () => Promise<void>;
     /** Queues a new activity for today, lets any request finish, and resolves with the activity's id. */
     addActivity: (title: string) => Promise<string>;
-}
-
-export function getTodayActivities(data: AccountData): Activity[] {
-    return data.planDays[getPlanDayKey(TODAY)]?.activities ?? [];
-}
-
-export function getTodayTitles(data: AccountData): string[] {
-    return getTodayActivities(data).map(({ title }) => title);
 }
 
 export async function advanceTime(durationMs: number): Promise<void> {
@@ -99,7 +84,7 @@ export async function launchApp(phone: TestPhone): Promise<DataApp> {
         },
         async addActivity(title) {
             const activityId = crypto.randomUUID();
-            await app.services.planActions.saveActivity(TODAY, activityId, { title });
+            await app.services.planActions.saveActivity(TODAY_REF, activityId, { title });
             await flushPromises();
             return activityId;
         },

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { listApprovalBlockers, type ApprovalBlocker } from '@/domain/creations/approval';
 import type { Creation } from '@/domain/records';
@@ -9,6 +10,7 @@ import { useInvalidTexts, useSaveUnsavedTexts } from '@/hooks/creations/useUnsav
 import { useConnection, usePendingWriteCount } from '@/hooks/sync/useSyncStatus';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { useServices } from '@/hooks/useServices';
+import { showToast } from '@/native/showToast';
 
 interface Approval {
     /** Empty until an attempt has been blocked. */
@@ -19,6 +21,7 @@ interface Approval {
 
 /** Approves `creation` and then opens the Viewer. */
 export function useApproval({ id, status, pages }: Creation): Approval {
+    const { t } = useTranslation();
     const { stores, creationActions } = useServices();
     const saveUnsavedTexts = useSaveUnsavedTexts(id);
     const invalidTexts = useInvalidTexts(id);
@@ -38,6 +41,8 @@ export function useApproval({ id, status, pages }: Creation): Approval {
             const savedPages = stores.accountData.getState().creations[id]?.pages ?? [];
             if (listApprovalBlockers(savedPages, invalidTexts).length > 0) return 'blocked';
             await creationActions.approveCreation(id);
+            // The Viewer opens next, and it has no connection banner.
+            if (!isOnline) showToast('info', t('sync.waiting'));
             return 'queued';
         },
         onError: showError,

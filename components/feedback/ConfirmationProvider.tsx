@@ -1,12 +1,20 @@
 import { Dialog } from 'heroui-native/dialog';
 import { PortalHost } from 'heroui-native/portal';
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+    useCallback,
+    useEffect,
+    useLayoutEffect,
+    useState,
+    type PropsWithChildren,
+    type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useSession } from '@/hooks/account/useSession';
 import { useIsPlayerModeActive } from '@/hooks/player/usePlayerMode';
 import {
     ConfirmationContext,
@@ -23,8 +31,14 @@ interface PendingConfirmation extends ConfirmationRequest {
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
     const isPlayerModeActive = useIsPlayerModeActive();
+    const sessionStatus = useSession().status;
     const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
     const isDialogOpen = pendingConfirmation !== null && !isPlayerModeActive;
+
+    // Either change removes the screen that made the request.
+    useLayoutEffect(() => () => setPendingConfirmation(null), [isPlayerModeActive, sessionStatus]);
+    // A request that is replaced or removed without an answer is declined.
+    useEffect(() => () => pendingConfirmation?.resolve(false), [pendingConfirmation]);
 
     const requestConfirmation = useCallback<RequestConfirmation>((request) => {
         Keyboard.dismiss();

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { PlanDayRef } from '@/domain/plan/planDays';
 import type { Activity } from '@/domain/records';
-import { usePlanActions } from '@/hooks/plan/usePlanDays';
+import { useResetPlanDay } from '@/hooks/plan/useResetPlanDay';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 
@@ -30,7 +30,7 @@ export function DayActionsSheet({
     onPrint,
 }: DayActionsSheetProps): ReactElement {
     const { t } = useTranslation();
-    const { resetPlanDay } = usePlanActions();
+    const resetPlanDay = useResetPlanDay(day, activities);
     const requestConfirmation = useConfirmation();
     const showError = useShowError();
     const hasProgress = activities.some(
@@ -45,7 +45,7 @@ export function DayActionsSheet({
             confirmLabel: t('plan.day.resetConfirm'),
             isDestructive: true,
         });
-        if (isConfirmed) await resetPlanDay(day).catch(showError);
+        if (isConfirmed) await resetPlanDay().catch(showError);
     }
 
     return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlaybackContent } from '@/domain/player/playbackContent';
 import { getMyStorySubjectId, getProgressKey } from '@/domain/player/playerProgress';
-import { useActivityCompletion } from '@/hooks/player/useActivityCompletion';
+import { useActivityCompletion, useIsOpenActivityPlanned } from '@/hooks/player/useActivityCompletion';
 import { usePlaybackContent } from '@/hooks/player/usePlayback';
 import { usePlayerDate, usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 import type { PlayerSession } from '@/stores/playerStore';
@@ -26,6 +26,7 @@ export function PlayerContent({ session }: { session: PlayerSession }): ReactEle
         profileId,
         date: openActivity?.date ?? dayRef.date,
     });
+    const isOpenActivityPlanned = useIsOpenActivityPlanned(session);
     // Held above the layers, so that a Break does not swap in content that was approved meanwhile.
     const targetContent = usePlaybackContent(target.kind === 'creation' ? target.creationId : null);
     const activityContent = usePlaybackContent(openActivity?.creationId ?? null);
@@ -59,6 +60,7 @@ export function PlayerContent({ session }: { session: PlayerSession }): ReactEle
                 }}
                 onFinishedChange={(isFinished) => {
                     recordRoutineCompletion(activityContent, isFinished);
+                    if (!isOpenActivityPlanned) return;
                     if (isFinished) completeActivity(openActivity.activityId);
                     else undoCompletion(openActivity.activityId);
                 }}

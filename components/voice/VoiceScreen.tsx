@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/shell/Header';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { findNewestClonedVoice } from '@/domain/account/clonedVoice';
 import { hasVoiceCloning } from '@/domain/account/tiers';
@@ -17,7 +18,9 @@ export function VoiceScreen(): ReactElement {
     const { t } = useTranslation();
     return (
         <Screen>
-            <StackHeader title={t('voice.title')} />
+            <StackHeader title={t('voice.title')}>
+                <ConnectionBanner />
+            </StackHeader>
             <VoiceContent />
         </Screen>
     );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { updatePage } from '@/domain/creations/pageEditing';
 import type { CreationContent } from '@/domain/records';
+import { normalizeText } from '@/domain/textNormalization';
 import limits from '@/generated/limits.json';
 
 export const unsavedTextSchema = z.object({
@@ -36,7 +37,7 @@ export function isSameField(first: TextFieldRef, second: TextFieldRef): boolean 
 
 /** Returns `text` as the server stores it. */
 export function normalizeFieldText({ fieldName, text }: UnsavedText): string {
-    const normalizedText = text.normalize().replace(/\r\n?/g, '\n').trim();
+    const normalizedText = normalizeText(text);
     const isSingleLine = fieldName === 'title' || fieldName === 'outfitOverride';
     return isSingleLine ? normalizedText.replace(/\s+/g, ' ') : normalizedText;
 }

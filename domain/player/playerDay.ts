@@ -31,6 +31,11 @@ export function isAwaitingChoice(activity: Activity): boolean {
     return activity.choiceOptions.length > 0 && getActivityLabel(activity) === activity;
 }
 
+/** A replacement keeps the id of the activity that it replaces, and must not continue its timer. */
+export function getActivityTimerId({ id, replacedActivity }: Activity): string {
+    return replacedActivity ? `${id}/${replacedActivity.title}` : id;
+}
+
 function getRowStatus({ completedAt, isSkipped, isCanceled }: Activity, isNext: boolean): RowStatus {
     if (completedAt !== null) return isSkipped ? 'skipped' : 'finished';
     if (isCanceled) return 'canceled';

@@ -155,7 +155,7 @@ export function applyGeneration(data: AccountData, { creationId }: WriteOf<'gene
     }));
 }
 
-/** Approves nothing unless the text and the pictures are still the ones that the creator reviewed. */
+/** Approves nothing unless the text, the pictures and the videos are still the ones that the creator reviewed. */
 export function applyApproval(
     data: AccountData,
     { creationId, body }: WriteOf<'approveCreation'>,
@@ -167,7 +167,10 @@ export function applyApproval(
                     ? [{ id, text, imageKey, audioKey, videoKey, timerSeconds }]
                     : [],
         );
-        const isReviewed = creation.editId === body.editId && pages.length === creation.pages.length;
+        const hasReviewedVideos =
+            body.videoKeys?.every((key, index) => key === pages[index]?.videoKey) ?? true;
+        const isReviewed =
+            creation.editId === body.editId && pages.length === creation.pages.length && hasReviewedVideos;
         return isReviewed ? { status: 'approved', approvedContent: { title: creation.title, pages } } : {};
     });
 }

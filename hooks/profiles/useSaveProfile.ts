@@ -1,7 +1,10 @@
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+
 import { diffWorldItems, type ProfileDraft, type WorldItemDraft } from '@/domain/profileDraft';
 import { useImportPhoto } from '@/hooks/media/useImportPhoto';
 
-import { useProfileActions } from './useProfiles';
+import { useProfile, useProfileActions } from './useProfiles';
 
 /** Returns a function that queues a profile and its world items, each after the upload of its photos. */
 export function useSaveProfile(
@@ -10,16 +13,20 @@ export function useSaveProfile(
 ): (draft: ProfileDraft) => Promise<void> {
     const { saveProfile, saveWorldItem, deleteWorldItem } = useProfileActions();
     const importPhoto = useImportPhoto();
+    const profile = useProfile(profileId);
+    const [initialProfile] = useState(profile);
 
-    return async ({ photo, worldItems, ...fields }) => {
-        await saveProfile(profileId, {
-            ...fields,
+    return async ({ photo, worldItems, ...draft }) => {
+        const fields = {
+            ...draft,
             photoKey: await importPhoto(photo),
-            pronouns: fields.pronouns || null,
-            defaultOutfit: fields.defaultOutfit || null,
-            supportNotes: fields.supportNotes || null,
-            namePronunciation: fields.namePronunciation || null,
-        });
+            pronouns: draft.pronouns || null,
+            defaultOutfit: draft.defaultOutfit || null,
+            supportNotes: draft.supportNotes || null,
+            namePronunciation: draft.namePronunciation || null,
+        };
+        const requiredFields = pick(profile ?? fields, ['name', 'photoKey']);
+        await saveProfile(profileId, { ...requiredFields, ...diffProfileFields(initialProfile, fields) });
 
         const { changedItems, deletedItems } = diffWorldItems(initialWorldItems, worldItems);
         // Deletions go first, so that swapping an item at the limit does not exceed it.

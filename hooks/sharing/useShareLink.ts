@@ -30,10 +30,7 @@ export function useShareLink(creation: Creation): ShareLink {
     const { title } = creation.approvedContent ?? creation;
 
     const shareRequest = useMutation({
-        mutationFn: async () => {
-            const { url } = activeShare ?? (await createShare(http, creation.id));
-            await adapters.sharing.shareLink({ url, title });
-        },
+        mutationFn: async () => activeShare ?? (await createShare(http, creation.id)),
         onError: showError,
         onSettled: requestSync,
     });
@@ -46,13 +43,22 @@ export function useShareLink(creation: Creation): ShareLink {
         onSettled: requestSync,
     });
 
+    function openShareSheet({ url }: Share): void {
+        adapters.sharing.shareLink({ url, title }).catch(showError);
+    }
+
+    function openShareSheet({ url }: Share): void {
+        adapters.sharing.shareLink({ url, title }).catch(showError);
+    }
+
     async function confirmShare(): Promise<void> {
         const isConfirmed = await requestConfirmation({
             title: t('share.create.title', { title }),
             message: t('share.create.message', { name: profile?.name }),
             confirmLabel: t('share.create.confirm'),
         });
-        if (isConfirmed) shareRequest.mutate();
+        // Unmounting drops this callback, so the system share sheet cannot open over Player mode.
+        if (isConfirmed) shareRequest.mutate(undefined, { onSuccess: openShareSheet });
     }
 
     async function confirmRevoke(): Promise<void> {

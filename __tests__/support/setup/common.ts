@@ -1,5 +1,7 @@
 import type * as NodeCrypto from 'node:crypto';
 
+import { installFakeDate } from '../clock';
+
 jest.mock('expo-crypto', () => {
     const { createHash, randomUUID } = jest.requireActual<typeof NodeCrypto>('node:crypto');
     return {
@@ -9,3 +11,7 @@ jest.mock('expo-crypto', () => {
             Promise.resolve(createHash(algorithm).update(text).digest('hex')),
     };
 });
+
+beforeEach(installFakeDate);
+
+afterAll(() => jest.useRealTimers());

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { formatTime } from '@/components/format/formatTime';
 import { Text } from '@/components/ui/Text';
-import { getActivityLabel, isAwaitingChoice } from '@/domain/player/playerDay';
+import { getActivityLabel, getActivityTimerId, isAwaitingChoice } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
 import type { NarrationControl } from '@/hooks/player/useNarration';
 import { usePlayback } from '@/hooks/player/usePlayback';
@@ -100,7 +100,7 @@ export function CurrentActivityCard({
             {!isChoosing && activity.timerSeconds !== null && (
                 <VisualTimer
                     progressKey={actions.progressKey}
-                    timerId={activity.id}
+                    timerId={getActivityTimerId(activity)}
                     durationSeconds={activity.timerSeconds}
                     className="bg-background"
                 />

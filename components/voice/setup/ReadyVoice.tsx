@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNavigateBack } from '@/components/shell/useNavigateBack';
-import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListCard } from '@/components/ui/ListCard';
@@ -40,7 +39,6 @@ export function ReadyVoice({ voice, onRecordAgain }: ReadyVoiceProps): ReactElem
     return (
         <>
             <ScreenScrollView>
-                <ConnectionBanner />
                 <VoiceCard
                     badge={{ tone: 'success', icon: Check, label: t('voice.states.ready') }}
                     title={t('voice.ready.title')}

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNavigateBack } from '@/components/shell/useNavigateBack';
-import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
@@ -32,7 +31,6 @@ export function UnfinishedVoice({ voice, onRecordAgain }: UnfinishedVoiceProps):
     return (
         <>
             <ScreenScrollView refreshControl={<SyncRefreshControl />}>
-                <ConnectionBanner />
                 <VoiceCard
                     badge={{ ...BADGE_APPEARANCES[state], label: t(`voice.states.${state}`) }}
                     title={t(`voice.${state}.title`)}
