@@ -8,3 +8,8 @@ textarea {
 input:focus-visible {
     outline-style: solid;
 }
+
+/* A browser scrolls even hidden overflow to reveal a control, which lifts a sheet off the bottom edge. */
+div[style*='overflow: hidden']:has([role='dialog']) {
+    overflow: clip !important;
+}

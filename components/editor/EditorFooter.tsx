@@ -67,8 +67,9 @@ export function EditorFooter({ creation }: { creation: Creation }): ReactElement
                     label={t(`editor.${type}.addShort`)}
                     accessibilityLabel={t(`editor.${type}.add`)}
                     onPress={handleAdd}
+                    className="grow"
                 />
-                <Button {...mainAction} className="grow" />
+                <Button {...mainAction} className="grow-12" />
             </View>
             <AddPageSheet
                 isOpen={isAddSheetOpen}

@@ -20,6 +20,7 @@ export function TitleField({ creation }: { creation: Creation }): ReactElement {
             <View className="flex-1">
                 <InlineTextField
                     ref={inputRef}
+                    maxFontSizeMultiplier={1.5}
                     field={{ creationId: creation.id, pageId: null, fieldName: 'title' }}
                     savedText={creation.title}
                     label={t('editor.titleLabel')}

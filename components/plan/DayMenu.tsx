@@ -23,7 +23,7 @@ export function DayMenu({ day, activities }: { day: PlanDayRef; activities: Acti
                 size="small"
                 label={t('plan.day.options')}
                 onPress={() => setOpenSheet('actions')}
-                className="-mr-4"
+                className="-mx-4"
             />
             <DayActionsSheet
                 isOpen={openSheet === 'actions'}

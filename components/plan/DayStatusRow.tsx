@@ -17,15 +17,17 @@ export function DayStatusRow({ planDay }: { planDay: PlanDay }): ReactElement {
     const { profileId, date, activities } = planDay;
     const isSaved = useIsPlanDaySaved(planDay);
     return (
-        <View className="flex-row items-center gap-1.5">
-            <Icon
-                icon={isSaved ? CircleCheck : CloudDownload}
-                color={isSaved ? 'success' : 'muted'}
-                size={16}
-            />
-            <Text variant="caption" className="flex-1">
-                {t(isSaved ? 'plan.saved' : 'plan.notSaved')}
-            </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="max-w-full flex-row items-center gap-1.5">
+                <Icon
+                    icon={isSaved ? CircleCheck : CloudDownload}
+                    color={isSaved ? 'success' : 'muted'}
+                    size={16}
+                />
+                <Text variant="caption" className="shrink">
+                    {t(isSaved ? 'plan.saved' : 'plan.notSaved')}
+                </Text>
+            </View>
             <DayMenu day={{ profileId, date }} activities={activities} />
         </View>
     );

@@ -30,12 +30,13 @@ export function PlanFooter({ day, isEmpty }: { day: PlanDayRef; isEmpty: boolean
                 label={t('common.add')}
                 accessibilityLabel={t('plan.addActivity')}
                 onPress={openNewActivity}
+                className="grow"
             />
             <Button
                 icon={Play}
                 label={t('plan.start')}
                 onPress={() => startPlayerMode({ kind: 'plan', ...day })}
-                className="grow"
+                className="grow-12"
             />
         </ScreenColumn>
     );

@@ -27,7 +27,7 @@ export function Header({
                 {leading}
                 <View className="flex-1 pr-2">
                     {title ? (
-                        <Text variant="heading" role="heading" numberOfLines={1}>
+                        <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                             {title}
                         </Text>
                     ) : null}

@@ -31,7 +31,7 @@ export function ProfileSwitcher({
                 className="min-h-12 max-w-[52%] short:max-w-64 tablet:max-w-64 flex-row items-center gap-2 rounded-full border border-border bg-surface pr-3 pl-1"
             >
                 <Avatar mediaKey={isAllSelected ? null : profile.photoKey} className="size-9.5" />
-                <Text variant="label" numberOfLines={1} className="shrink">
+                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
                     {name}
                 </Text>
                 <Icon icon={ChevronDown} size={18} />

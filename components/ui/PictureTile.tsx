@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 interface PictureTileProps extends PropsWithChildren {
     label: string;
     onPress: () => unknown;
-    /** Takes the label's second line. */
+    /** Takes the label's second line, unless the system's text is enlarged. */
     caption?: string;
     accessibilityLabel?: string;
     className?: string;
@@ -22,12 +22,13 @@ export function PictureTile({
     className,
     children,
 }: PictureTileProps): ReactElement {
+    const { fontScale } = useWindowDimensions();
     return (
         <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={className}>
             <View className="mb-1.5 aspect-square w-full overflow-hidden rounded-3xl">{children}</View>
             <View className="-mx-1">
                 <Text
-                    numberOfLines={caption === undefined ? 2 : 1}
+                    numberOfLines={caption === undefined || fontScale > 1 ? 2 : 1}
                     className="text-center font-medium text-sm"
                 >
                     {label}

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { checkControls } from './checkControls';
 import { doubleTextSize } from '../support/doubleTextSize';
@@ -27,6 +27,13 @@ async function saveStableScreenshot(page: Page, fileName: string) {
         previousFrame = frame;
         expect(isStable, `${fileName} is still changing`).toBe(true);
     }).toPass({ intervals: [250], timeout: 20_000 });
+}
+
+/** Resizes the window, and fails if that closes an open sheet or leaves it out of view. */
+async function resizeViewport(page: Page, viewport: ViewportSize) {
+    const dialogs = await page.getByRole('dialog').all();
+    await page.setViewportSize(viewport);
+    for (const dialog of dialogs) await expect(dialog).toBeInViewport();
 }
 
 async function checkAccessibility(page: Page, name: string) {
@@ -59,11 +66,11 @@ export async function captureMainScreen(page: Page, name: string) {
     await restoreTextSize();
 
     for (const [viewportName, viewport] of Object.entries(OTHER_VIEWPORTS)) {
-        await page.setViewportSize(viewport);
+        await resizeViewport(page, viewport);
         await saveStableScreenshot(page, `${viewportName}/${name}.png`);
         await checkControls(page, `${viewportName}/${name}`);
     }
-    await page.setViewportSize(PHONE_VIEWPORT);
+    await resizeViewport(page, PHONE_VIEWPORT);
 }
 
 /** Captures a short-lived state while `page.clock` is paused. It skips axe, which needs running timers. */

@@ -12,6 +12,8 @@ import type { Activity } from '@/domain/records';
 import { ActivitySummary } from './ActivitySummary';
 
 const TIME_COLUMN_WIDTH = 42;
+/** A wider time column would leave too little width for the words of a title. */
+const TIME_MAX_FONT_SCALE = 1.4;
 
 interface ActivityRowProps {
     activity: Activity;
@@ -27,8 +29,9 @@ export function ActivityRow({ activity, isNow, hasTimeColumn, onPress }: Activit
             {hasTimeColumn && (
                 <Text
                     variant="caption"
+                    maxFontSizeMultiplier={TIME_MAX_FONT_SCALE}
                     className={cn(isNow && 'font-medium text-accent')}
-                    style={{ width: TIME_COLUMN_WIDTH * fontScale }}
+                    style={{ width: TIME_COLUMN_WIDTH * Math.min(fontScale, TIME_MAX_FONT_SCALE) }}
                 >
                     {activity.time && formatTime(activity.time)}
                 </Text>
