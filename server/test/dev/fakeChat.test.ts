@@ -43,11 +43,37 @@ describe('fake assistant', () => {
     });
 
     it.each([
-        ["Leo is nervous about his cousin's party.", "My cousin's party"],
+        ["Leo is nervous about his cousin's visit.", "My cousin's visit"],
         ['We are moving house next month', 'Moving house next month'],
-        ['Leo has a doctor appointment and hates needles', 'A doctor appointment'],
+        ['Leo has a piano lesson and hates waiting', 'A piano lesson'],
     ])('titles the unknown need "%s" from its own words', (request, expectedTitle) => {
         expect(createReply([request]).title).toBe(expectedTitle);
+    });
+
+    it.each([
+        ['he is scard of the dentsit', 'At the dentist'],
+        ['we see the docter on Monday', 'At the doctor'],
+    ])('finds the topic of the misspelled request "%s"', (request, expectedTitle) => {
+        expect(createReply([request]).title).toBe(expectedTitle);
+    });
+
+    it.each(['asdf', 'What is the capital of France?', 'Mi hijo tiene miedo de ir al médico'])(
+        'asks for the need after the unclear request "%s"',
+        (request) => {
+            const reply = createReply([request], { allowedReplyKinds: ['question', 'outline'] });
+
+            expect(reply.message).toContain('What is coming up for Leo');
+        },
+    );
+
+    it('drafts the need that follows an unclear request', () => {
+        expect(createReply(['asdf', 'What is coming up?', 'Taking turns']).title).toBe('Taking turns');
+    });
+
+    it('keeps a request that is a whole sentence out of the page text', () => {
+        const reply = createReply(['The hand dryer is too loud']);
+
+        expect(reply.pages[0]?.text).toBe('This story is about one part of my day.');
     });
 
     it('builds a routine from the steps that the request lists', () => {
@@ -76,6 +102,8 @@ describe('fake revision of a six-page story', () => {
         ['Remove page 2', 5],
         ['Add a page about the sticker', 7],
         ['A bit longer, please', 8],
+        ['Make it shorter and mention the sticker', 5],
+        ['Looks good, thanks!', 6],
     ])('answers "%s" with %i pages', (request, expectedPageCount) => {
         const reply = createReply(['dentist', currentOutline.message, request], { currentOutline });
 

@@ -24,8 +24,9 @@ export function createAssistantReply(input: AssistantInput): AssistantReply {
         return { kind: 'outline', message, suggestedAnswers: [], ...outline };
     }
 
-    const askedCount = conversation.filter(({ role }) => role === 'assistant').length;
-    const question = listQuestions(input, context)[askedCount];
+    const question = listQuestions(input, context).find(
+        ({ text }) => !conversation.some((message) => message.text === text),
+    );
     if (question && allowedReplyKinds.includes('question')) {
         const { text, suggestedAnswers } = question;
         return {

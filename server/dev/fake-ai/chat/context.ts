@@ -1,20 +1,24 @@
 import type { AssistantInput, Outline } from '../../../src/integrations/ai/prompts/assistant.prompt.js';
 import { containsAnyKeyword, containsKeyword } from '../keywords.js';
-import { extractListedSteps, extractSubject } from './phrases.js';
+import { extractListedSteps, extractSubject, isEnglishDescription, isNounPhrase } from './phrases.js';
 import { findTopic, GENERIC_TOPIC, type Topic } from './topics.js';
 
 const MAX_CHILD_AGE = 12;
+
+/** The first message, and the answer to the question that follows an unclear one. */
+const MAX_REQUEST_ATTEMPT_COUNT = 2;
 
 type WorldItem = AssistantInput['worldItems'][number];
 
 /** What the fake assistant extracts from a conversation. */
 export interface ChatContext {
+    isRequestClear: boolean;
     topic: Topic;
     type: Outline['type'];
     listedSteps: string[];
     mentionedItems: WorldItem[];
     properNames: string[];
-    variables: { name: string; helper: string; place: string; subject: string };
+    variables: { name: string; helper: string; place: string; title: string; subject: string };
 }
 
 /** Replaces "my dog" with the label of the world item whose relation is dog. */
@@ -42,7 +46,10 @@ export function createChatContext({
 }: AssistantInput): ChatContext {
     const creatorMessages = conversation.filter(({ role }) => role === 'user').map(({ text }) => text);
     const creatorText = creatorMessages.join('\n');
-    const request = creatorMessages[0] ?? '';
+    const clearRequest = creatorMessages
+        .slice(0, MAX_REQUEST_ATTEMPT_COUNT)
+        .find((text) => findTopic(text) !== GENERIC_TOPIC || isEnglishDescription(text));
+    const request = clearRequest ?? creatorMessages[0] ?? '';
     const resolvedRequest = resolveRelations(request, worldItems);
     const properNames = [profile.name, ...worldItems.map((item) => item.label)];
     const listedSteps = extractListedSteps(resolvedRequest, properNames);
@@ -59,8 +66,10 @@ export function createChatContext({
             containsAnyKeyword(`${label} ${relation ?? ''}`, `${topic.keywords}, ${topic.defaultPlace}`),
     );
     const isChild = profile.age !== null && profile.age <= MAX_CHILD_AGE;
+    const subject = extractSubject(resolvedRequest, properNames);
 
     return {
+        isRequestClear: clearRequest !== undefined,
         topic,
         type: requestedType === 'auto' ? selectType(request, topic, listedSteps) : requestedType,
         listedSteps,
@@ -70,7 +79,8 @@ export function createChatContext({
             name: profile.name,
             helper: helper?.label ?? (isChild ? 'my grown-up' : 'my support person'),
             place: place?.label ?? topic.defaultPlace,
-            subject: extractSubject(resolvedRequest, properNames),
+            title: subject,
+            subject: isNounPhrase(subject) ? subject : 'one part of my day',
         },
     };
 }

@@ -63,7 +63,7 @@ function listAnswerTemplates({ hardPart, support }: Answers): PageTemplate[] {
     }
     if (support) {
         templates.push({
-            story: `Something that often helps me is ${support}.`,
+            story: `This often helps me: ${support}.`,
             scene: `{name} at {place}, ${support}`,
         });
     }
@@ -90,7 +90,7 @@ function listRoutineEndTemplates({ helper, nextActivity }: Answers): PageTemplat
 function addPetToScene(template: PageTemplate, { mentionedItems }: ChatContext): PageTemplate {
     const pet = mentionedItems.find(({ kind }) => kind === 'pet');
     return pet && !template.isPersonalCare
-        ? { ...template, scene: `${template.scene}, with ${pet.label}` }
+        ? { ...template, scene: `${template.scene}. ${pet.label} is there too` }
         : template;
 }
 

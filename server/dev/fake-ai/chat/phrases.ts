@@ -3,9 +3,15 @@ const MAX_PHRASE_LENGTH = 80;
 
 /** Matches "Please write a story about", "Leo is afraid of" and similar words before the subject. */
 const REQUEST_PREFIX_PATTERN =
-    /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|(?:afraid|scared) of|struggles with|ha(?:s|ve)(?= an? )|hates|(?:is|are|am)(?= \w+ing\b))\s+/i;
+    /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|help(?= \w+ing\b)|(?:afraid|scared) of|struggles with|ha(?:s|ve)(?= an? )|hates|(?:is|are|am)(?= \w+ing\b))\s+/i;
 const SENTENCE_END_PATTERN = /(?<!\b(?:Dr|Mr|Mrs|Ms|St))[.!?]+(?:\s|$)|\n/;
 const SECOND_CLAUSE_PATTERN = /,? (?:but|because|and (?:he|she|they|it|we|I|is|gets|hates))\b.*/is;
+const CLAUSE_PATTERN =
+    /\b(?:he|she|they|we|I|it|is|are|was|has|have|will|can|does|\w+n['’]t|needs|wants|gets|keeps)\b/i;
+const ENGLISH_WORD_PATTERN =
+    /\b(?:the|an|to|at|of|for|with|and|is|has|my|his|her|their|our|new|\w+ing)\b|^a /i;
+const GENERAL_QUESTION_PATTERN =
+    /^(?:what|who|when|where|why|how (?:much|many))\b(?!.*\b(?:he|she|they|we|my)\b).*\?$/is;
 
 export function capitalizeSentences(text: string): string {
     return text.replace(/(?<=^|[.!?] )\p{Ll}/gu, (letter) => letter.toUpperCase());
@@ -33,6 +39,16 @@ export function extractSubject(request: string, properNames: string[]): string {
             .replace(SECOND_CLAUSE_PATTERN, ''),
         properNames,
     );
+}
+
+/** False for another language, a lone word and a general knowledge question. */
+export function isEnglishDescription(request: string): boolean {
+    return ENGLISH_WORD_PATTERN.test(request) && !GENERAL_QUESTION_PATTERN.test(request);
+}
+
+/** True when `phrase` can follow "This story is about". */
+export function isNounPhrase(phrase: string): boolean {
+    return ENGLISH_WORD_PATTERN.test(phrase) && !CLAUSE_PATTERN.test(phrase);
 }
 
 /** Returns the steps of a request such as "Feeding the cat: get the bowl, add food, put it down". */

@@ -5,14 +5,14 @@ import { convertToPhrase } from './phrases.js';
 const NON_ANSWER_PATTERN = /^(?:no|none|nothing|nobody|not sure|i don.t know|skip)\b|\bdraft it\b/i;
 
 interface Question {
-    id: 'hardPart' | 'support' | 'helper' | 'nextActivity';
+    id: 'request' | 'hardPart' | 'support' | 'helper' | 'nextActivity';
     text: string;
     suggestedAnswers: string[];
 }
 
 export type Answers = Partial<Record<Question['id'], string>>;
 
-export function listQuestions(
+function listTopicQuestions(
     { worldItems }: AssistantInput,
     { topic, type, variables }: ChatContext,
 ): Question[] {
@@ -47,6 +47,15 @@ export function listQuestions(
             suggestedAnswers: topic.nextActivities,
         },
     ];
+}
+
+export function listQuestions(input: AssistantInput, context: ChatContext): Question[] {
+    const requestQuestion: Question = {
+        id: 'request',
+        text: `I write stories and routines, and in this demo only in English. What is coming up for ${context.variables.name}, or what is hard right now?`,
+        suggestedAnswers: ['Going to the doctor', 'Taking turns', 'Getting ready for bed'],
+    };
+    return [...(context.isRequestClear ? [] : [requestQuestion]), ...listTopicQuestions(input, context)];
 }
 
 /** An answer is the creator's message that directly follows a question. */

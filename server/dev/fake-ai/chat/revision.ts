@@ -12,6 +12,10 @@ const REMOVAL_PATTERN =
     /\b(?:remove|delete|drop|take out|leave out)\s+(?:the )?(?:(?:page|step|part) )?(?:about |with )?(.+)/i;
 const ADDITION_PREFIX_PATTERN =
     /^.*?\b(?:add|include|mention)\s+(?:(?:a|one|another) (?:page|step|part) )?(?:something )?(?:about |for |on |that |where |to )?/i;
+const REQUEST_SEPARATOR_PATTERN =
+    /(?:[,.]|,? and)(?: also)? (?=add|include|mention|remove|delete|make it|call it)/i;
+const ACKNOWLEDGMENT_PATTERN =
+    /^(?:(?:thanks|thank you|ok|okay|yes|perfect|(?:(?:that |it )?looks )?(?:good|great))\W*)+$/i;
 
 const DETAIL_TEMPLATES: PageTemplate[] = [
     {
@@ -51,7 +55,7 @@ function insertPages(outline: Outline, addedPages: Outline['pages']): Revision {
     return { message: 'I added that just before the end.', outline: { ...outline, pages } };
 }
 
-export function reviseOutline(outline: Outline, request: string, context: ChatContext): Revision {
+function applyChange(outline: Outline, request: string, context: ChatContext): Revision {
     const indexes = [...outline.pages.keys()];
     const requestedTitle = TITLE_PATTERN.exec(request)?.[1];
     if (requestedTitle) {
@@ -68,7 +72,8 @@ export function reviseOutline(outline: Outline, request: string, context: ChatCo
     }
     if (containsAnyKeyword(request, 'shorter, shorten, fewer, simpler, too long')) {
         const removableCount = Math.min(2, indexes.length - PAGE_COUNT_RANGES[outline.type].min);
-        return removePages(outline, indexes.slice(-1 - removableCount, -1));
+        // The pages before the conclusion hold the creator's answers, so earlier ones are removed.
+        return removePages(outline, indexes.slice(1, 1 + removableCount));
     }
     if (containsAnyKeyword(request, 'longer, more detail, more page, more step, too short')) {
         return insertPages(outline, buildPages(DETAIL_TEMPLATES, context));
@@ -80,4 +85,19 @@ export function reviseOutline(outline: Outline, request: string, context: ChatCo
         scene: `{name} at {place}: ${addition}`,
     };
     return insertPages(outline, buildPages([template], context));
+}
+
+/** Applies each change of a request such as "Make it shorter and mention the bus". */
+export function reviseOutline(outline: Outline, request: string, context: ChatContext): Revision {
+    if (ACKNOWLEDGMENT_PATTERN.test(request)) {
+        return { message: 'Tap Generate when you are ready for the pictures.', outline };
+    }
+    const messages = new Set<string>();
+    let revisedOutline = outline;
+    for (const change of request.split(REQUEST_SEPARATOR_PATTERN)) {
+        const revision = applyChange(revisedOutline, change, context);
+        messages.add(revision.message);
+        revisedOutline = revision.outline;
+    }
+    return { message: [...messages].join(' '), outline: revisedOutline };
 }

@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-import { findByKeyword } from '../keywords.js';
+import { correctTypos, findByKeyword } from '../keywords.js';
 
 /**
  * A story uses the templates that have `story`, and a routine those that have `step`. Every string may contain
- * the variables {name}, {helper}, {place} and {subject}.
+ * the variables {name}, {helper}, {place}, {title} and {subject}.
  */
 const pageTemplateSchema = z.object({
     story: z.string().optional(),
@@ -39,7 +39,10 @@ function readTopic(name: string): Topic {
 
 /** In order of precedence: "brushing teeth before school" is about teeth. */
 export const TOPICS = [
+    'loss',
+    'fire-drill',
     'dentist',
+    'doctor',
     'haircut',
     'swimming',
     'teeth',
@@ -52,10 +55,19 @@ export const TOPICS = [
     'morning',
     'work',
     'school',
+    'party',
+    'baby',
+    'screen-time',
+    'turns',
+    'going-out',
+    'meals',
+    'feelings',
 ].map(readTopic);
 
 export const GENERIC_TOPIC = readTopic('generic');
 
+const TOPIC_KEYWORDS = TOPICS.map(({ keywords }) => keywords).join(', ');
+
 export function findTopic(request: string): Topic {
-    return findByKeyword(TOPICS, request) ?? GENERIC_TOPIC;
+    return findByKeyword(TOPICS, correctTypos(request, TOPIC_KEYWORDS)) ?? GENERIC_TOPIC;
 }
