@@ -47,10 +47,6 @@ export function useShareLink(creation: Creation): ShareLink {
         adapters.sharing.shareLink({ url, title }).catch(showError);
     }
 
-    function openShareSheet({ url }: Share): void {
-        adapters.sharing.shareLink({ url, title }).catch(showError);
-    }
-
     async function confirmShare(): Promise<void> {
         const isConfirmed = await requestConfirmation({
             title: t('share.create.title', { title }),
