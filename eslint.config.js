@@ -28,7 +28,10 @@ function createLayerConfig([filePattern, forbiddenLayers]) {
         allowTypeImports: true,
         message: 'Import from a subpath, because Metro bundles everything that an index file exports.',
     }));
-    return { files: [filePattern], rules: { 'no-restricted-imports': ['error', { patterns, paths }] } };
+    return {
+        files: [[filePattern, '**/*.{ts,tsx}']],
+        rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
+    };
 }
 
 module.exports = defineConfig(

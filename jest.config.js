@@ -1,3 +1,6 @@
+// One time zone for every machine. It is behind UTC and changes its clocks at midnight, which exposes date errors.
+process.env.TZ = 'America/Santiago';
+
 /** Packages that publish untranspiled code. Each name also matches as a prefix. */
 const TRANSPILED_PACKAGES = [
     'react-native',

@@ -1,3 +1,4 @@
+import schoolBuilding from '@/assets/art/backdrop-school.png';
 import logo from '@/assets/art/logo.png';
 import portraitAdult from '@/assets/art/portrait-adult.png';
 import portraitDog from '@/assets/art/portrait-dog.png';
@@ -7,7 +8,6 @@ import park from '@/assets/art/scene-park.png';
 import pool from '@/assets/art/scene-pool.png';
 import school from '@/assets/art/scene-school.png';
 import teeth from '@/assets/art/scene-teeth.png';
-import schoolBuilding from '@/assets/art/backdrop-school.png';
 
 export const LOGO = logo;
 

@@ -1,5 +1,5 @@
-import { omitBy } from 'es-toolkit';
 import { differenceBy, differenceWith } from 'es-toolkit/array';
+import { omitBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { PhotoSelection } from '@/domain/media/photoSelection';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { flushPromises } from '@/__tests__/support/launchServices';
 import { advanceTime, type DataApp } from '@/__tests__/support/startApp';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildCreation, buildProfile } from '@/__tests__/support/factories';
 import { advanceTime, launchApp, type DataApp } from '@/__tests__/support/startApp';

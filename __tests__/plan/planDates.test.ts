@@ -1,13 +1,8 @@
-/**
- * Santiago changes its clocks at midnight: 6 April 2024 had 25 hours, and 8 September 2024 began at 01:00.
- *
- * @jest-environment ./__tests__/support/timeZoneEnvironment.js
- * @jest-environment-options {"timeZone": "America/Santiago"}
- */
 import { parseClockTime, toClockTime } from '@/domain/plan/clockTime';
 import { getDayOffset, isPlanDate, listWeekDates, shiftDate } from '@/domain/plan/planDates';
 import { listRepeatDates, SCHOOL_WEEKDAYS } from '@/domain/plan/planReuse';
 
+/** In the tests' time zone, 6 April 2024 had 25 hours, and 8 September 2024 began at 01:00. */
 const CONSECUTIVE_DATES = [
     ['the end of daylight saving', '2024-04-06', '2024-04-07'],
     ['the start of daylight saving', '2024-09-07', '2024-09-08'],

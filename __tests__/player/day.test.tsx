@@ -8,7 +8,7 @@ import {
     buildPlanDay,
     buildProfile,
 } from '@/__tests__/support/factories';
-import { pressControl } from '@/__tests__/support/pressControl';
+import { pressButton, pressControl } from '@/__tests__/support/pressControl';
 import type { TestApp } from '@/__tests__/support/renderApp';
 import type { Activity } from '@/domain/records';
 
@@ -20,7 +20,6 @@ import {
     getButton,
     getSpokenTexts,
     pressButtons,
-    pressWithoutPause,
     renderPlanPlayer,
     setUpPlayerTests,
 } from './playerSupport';
@@ -125,8 +124,8 @@ describe('a linked activity', () => {
     it('ignores a repeated tap that lands on the next screen', async () => {
         await renderPlanPlayer(linkedActivities, { creations: [routine] });
 
-        await pressWithoutPause('Start');
-        await pressWithoutPause('Done');
+        await pressButton('Start');
+        await pressButton('Done');
 
         expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
     });

@@ -8,6 +8,7 @@ import { actAndSettle, setAppState } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildCreation, buildProfile, buildUser } from '@/__tests__/support/factories';
 import { getMediaUri } from '@/__tests__/support/memoryStorage';
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
+import { pressButton } from '@/__tests__/support/pressControl';
 import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import type { Creation } from '@/domain/records';
 
@@ -17,7 +18,6 @@ import {
     buildRoutine,
     getSpokenTexts,
     pressButtons,
-    pressWithoutPause,
     renderCreationPlayer,
     setUpPlayerTests,
 } from './playerSupport';
@@ -77,7 +77,7 @@ describe('the Viewer', () => {
     it('stops a run of taps on Next at the ending', async () => {
         await renderViewer(buildApprovedCreation({ pages: [{}, {}] }));
 
-        for (const name of ['Next page', 'Next page', 'Read again']) await pressWithoutPause(name);
+        for (const name of ['Next page', 'Next page', 'Read again']) await pressButton(name);
 
         expect(screen.getByText('The end')).toBeOnTheScreen();
     });
@@ -114,7 +114,7 @@ describe('a routine', () => {
         await renderCreationPlayer(buildRoutine());
 
         for (let tapCount = 0; tapCount < 5; tapCount += 1) {
-            await pressWithoutPause('Done');
+            await pressButton('Done');
             await advanceTime(150);
         }
 

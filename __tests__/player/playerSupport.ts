@@ -4,6 +4,7 @@ import * as Speech from 'expo-speech';
 import { installFakeTimers, TODAY } from '@/__tests__/support/clock';
 import { actAndSettle } from '@/__tests__/support/device';
 import { buildApprovedCreation, buildPlanDay, buildProfile, PROFILE_ID } from '@/__tests__/support/factories';
+import { pressButton } from '@/__tests__/support/pressControl';
 import { renderApp, type RenderAppOptions, type TestApp } from '@/__tests__/support/renderApp';
 import { TAP_PAUSE_MS } from '@/domain/player/tapDebounce';
 import type { Activity, Creation, PlayerSettings, Profile } from '@/domain/records';
@@ -68,15 +69,11 @@ export function advanceTime(durationMs: number): Promise<void> {
     return actAndSettle(() => jest.advanceTimersByTime(durationMs));
 }
 
-export function pressWithoutPause(name: string | RegExp): Promise<void> {
-    return actAndSettle(() => fireEvent.press(getButton(name)));
-}
-
 /** Presses the buttons in order, each after the pause that the main buttons require. */
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {
         await advanceTime(TAP_PAUSE_MS);
-        await pressWithoutPause(name);
+        await pressButton(name);
     }
 }
 

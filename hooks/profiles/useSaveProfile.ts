@@ -1,7 +1,12 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
 
-import { diffWorldItems, type ProfileDraft, type WorldItemDraft } from '@/domain/profileDraft';
+import {
+    diffProfileFields,
+    diffWorldItems,
+    type ProfileDraft,
+    type WorldItemDraft,
+} from '@/domain/profileDraft';
 import { useImportPhoto } from '@/hooks/media/useImportPhoto';
 
 import { useProfile, useProfileActions } from './useProfiles';
