@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackScreenOptions } from '@/components/shell/useStackScreenOptions';
-import { useReminderDelivery } from '@/hooks/account/useReminders';
+import { useReminderDelivery } from '@/hooks/account/useReminderDelivery';
 import { useSession } from '@/hooks/account/useSession';
 import { useUser } from '@/hooks/account/useUser';
 import { useIsPlayerModeActive, useReturnFromPlayerMode } from '@/hooks/player/usePlayerMode';

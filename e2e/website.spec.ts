@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
@@ -23,7 +21,7 @@ test.beforeAll(async () => {
     await account.createProfile({ name: 'Zoë' });
     const { id } = await account.createApprovedCreation(profile.id);
     story = await account.waitForCreation(id, ({ pages }) => pages.every(({ audioKey }) => audioKey));
-    const { data: share } = await account.api.post('/shares', { id: randomUUID(), creationId: id });
+    const share = await account.createShare(id);
     sharePath = `/s/${share.token}`;
 });
 

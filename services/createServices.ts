@@ -56,7 +56,7 @@ export async function createServices(adapters: Adapters, apiBaseUrl: string): Pr
     const writeQueue = createWriteQueue(stores, adapters);
     const fileTransfer = createFileTransfer(api, mediaFileStorage);
     const media = createMediaService({ stores, mediaFileStorage, fileTransfer, session, writeQueue });
-    const { requestSync, start: startSync } = createSyncScheduler({
+    const { requestSync, startSync } = createSyncScheduler({
         api,
         stores,
         adapters,

@@ -22,14 +22,14 @@ export function createFileTransfer(api: ApiClient, mediaFileStorage: MediaFileSt
     /** Downloads stream to disk natively, past the interceptors of `api.http`. */
     async function runDownload(
         path: string,
-        download: (request: DownloadRequest) => Promise<string>,
+        sendRequest: (request: DownloadRequest) => Promise<string>,
     ): Promise<string> {
         const url = api.http.getUri({ url: path });
         if (isPublicPath(path)) {
-            return download({ url, headers: {} });
+            return sendRequest({ url, headers: {} });
         }
         const downloadWithToken = (token: string): Promise<string> =>
-            download({ url, headers: { Authorization: `Bearer ${token}` } });
+            sendRequest({ url, headers: { Authorization: `Bearer ${token}` } });
         const accessToken = api.getAccessToken();
         try {
             return await downloadWithToken(accessToken);

@@ -7,7 +7,7 @@ import { coalesceRuns } from '@/services/coalesceRuns';
 import type { Stores } from '@/stores/createStores';
 import { reminderStore } from '@/stores/reminderStore';
 
-/** Keeps the phone's reminders in step with the plans. Sign-out empties the stores, which clears them. */
+/** Keeps the phone's reminders synchronized with the plans. Sign-out empties the stores, which clears them. */
 export function startReminderScheduler(
     stores: Stores,
     { notifications, crashReporter }: Adapters,

@@ -25,7 +25,7 @@ interface SyncScheduler {
     /** Resolves when a sync has ended. A failure is published in the connection store. */
     requestSync: () => Promise<void>;
     /** Syncs now, and then on foreground, on reconnect, on a push event and while polling is needed. */
-    start: (onSynced: () => void) => Unsubscribe;
+    startSync: (onSynced: () => void) => Unsubscribe;
 }
 
 export function createSyncScheduler({
@@ -77,7 +77,7 @@ export function createSyncScheduler({
         }
     }
 
-    function start(onSynced: () => void): Unsubscribe {
+    function startSync(onSynced: () => void): Unsubscribe {
         const observer = new QueryObserver(queryClient, {
             queryKey: SYNC_QUERY_KEY,
             queryFn: async () => {
@@ -109,5 +109,5 @@ export function createSyncScheduler({
         };
     }
 
-    return { requestSync, start };
+    return { requestSync, startSync };
 }

@@ -3,7 +3,7 @@ import { limitAsync } from 'es-toolkit/promise';
 import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '@/domain/adapters';
-import { planAppend, rebaseNextSave } from '@/domain/writes/mergeWrites';
+import { resolveAppend, rebaseNextSave } from '@/domain/writes/mergeWrites';
 import { isProgressWrite, type QueuedWrite } from '@/domain/writes/queuedWrite';
 import { writeSchema, type Write } from '@/domain/writes/writeSchema';
 import type { Stores } from '@/stores/createStores';
@@ -39,7 +39,7 @@ export function createWriteQueue(stores: Stores, { keyValueStorage, crashReporte
             return;
         }
         const earlierEntries = getEntries().filter(({ sequence }) => sequence < entry.sequence);
-        const { write, superseded } = planAppend(earlierEntries, entry.write);
+        const { write, superseded } = resolveAppend(earlierEntries, entry.write);
         const storedEntry: QueuedWrite = { ...entry, write, status: 'unsent' };
         const supersededIds = superseded.map(({ id }) => id);
         // The sender must not start a request for a write that is being merged.

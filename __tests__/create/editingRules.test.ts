@@ -1,13 +1,14 @@
 import { buildCreation, buildProfile } from '@/__tests__/support/factories';
 import { listApprovalBlockers } from '@/domain/creations/approval';
 import { listExampleNeeds } from '@/domain/creations/exampleNeeds';
-import { getSharedOutfit, hasOutfitOffer, movePage, sortPages } from '@/domain/creations/pageEditing';
+import { getSharedOutfit, hasOutfitOffer } from '@/domain/creations/pageEditing';
 import {
     applyUnsavedText,
     findTextError,
     normalizeFieldText,
     type UnsavedText,
 } from '@/domain/creations/unsavedText';
+import { moveItem, reorderItems } from '@/domain/ordering';
 import type { Page } from '@/domain/records';
 
 function buildPages(...pages: Partial<Page>[]) {
@@ -85,11 +86,11 @@ describe('page order', () => {
         ['c', 1, ['a', 'c', 'b']],
         ['a', 1, ['b', 'a', 'c']],
     ])('moves page %s to index %i', (pageId, targetIndex, expectedIds) => {
-        expect(movePage(pages, pageId, targetIndex).map(({ id }) => id)).toEqual(expectedIds);
+        expect(moveItem(pages, pageId, targetIndex).map(({ id }) => id)).toEqual(expectedIds);
     });
 
     it('keeps a page that synced during a drag', () => {
-        expect(sortPages(pages, ['c', 'deleted', 'b']).map(({ id }) => id)).toEqual(['c', 'b', 'a']);
+        expect(reorderItems(pages, ['c', 'deleted', 'b']).map(({ id }) => id)).toEqual(['c', 'b', 'a']);
     });
 });
 

@@ -15,7 +15,7 @@ jest.mock('@/components/editor/InlineTextField', () => ({
 const OVERLONG_TEXT = 'a'.repeat(301);
 
 describe('autosave', () => {
-    it('saves after a pause, and keeps the space that was typed last', async () => {
+    it('keeps a trailing space in the field after it saves the trimmed text', async () => {
         const app = await renderEditor();
 
         await enterText('Title', 'My visit ');

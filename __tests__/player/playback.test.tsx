@@ -150,6 +150,18 @@ describe('a routine', () => {
         expect(screen.getByText('I use soap.')).toBeOnTheScreen();
     });
 
+    it('replays the content that was approved during its playback', async () => {
+        const routine = buildRoutine();
+        const app = await renderCreationPlayer(routine);
+        await app.pushRecords({
+            creations: [buildRoutine({ id: routine.id, pages: [{ text: 'I roll up my sleeves.' }, {}] })],
+        });
+
+        await pressButtons('Done', 'Done', 'Done', /again$/);
+
+        expect(screen.getByText('I roll up my sleeves.')).toBeOnTheScreen();
+    });
+
     it('enlarges its text when the profile asks for it', async () => {
         const app = await renderCreationPlayer(buildRoutine());
         const getFontSize = (): number => screen.getByText('I wet my hands.').props.style.fontSize;

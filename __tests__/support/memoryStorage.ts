@@ -24,7 +24,7 @@ export function getMediaUri(fileName: string): string {
 export function createMemoryStorage(
     disk: MemoryDisk,
     sendRequest: SendRequest,
-    run: RunInProcess,
+    runInProcess: RunInProcess,
 ): StorageAdapters {
     function requireSpace(): void {
         if (disk.isFull) {
@@ -38,7 +38,7 @@ export function createMemoryStorage(
         return fileName;
     }
 
-    async function download({ url, headers }: DownloadRequest): Promise<void> {
+    async function requestFile({ url, headers }: DownloadRequest): Promise<void> {
         const response = await sendRequest(toMemoryRequest('GET', url, headers));
         if (response?.status !== 200) {
             throw response ? createDownloadError(response.status) : new AppError('network');
@@ -47,20 +47,20 @@ export function createMemoryStorage(
 
     return {
         tokenStorage: {
-            read: () => run(() => disk.tokens),
+            read: () => runInProcess(() => disk.tokens),
             write: (value) =>
-                run(() => {
+                runInProcess(() => {
                     disk.tokens = value;
                 }),
             clear: () =>
-                run(() => {
+                runInProcess(() => {
                     disk.tokens = null;
                 }),
         },
         keyValueStorage: {
-            readAll: () => run(() => new Map(disk.entries)),
+            readAll: () => runInProcess(() => new Map(disk.entries)),
             writeBatch: (batch) =>
-                run(() => {
+                runInProcess(() => {
                     if (Object.values(batch).some((value) => value !== null)) {
                         requireSpace();
                     }
@@ -74,22 +74,23 @@ export function createMemoryStorage(
                 }),
         },
         mediaFileStorage: {
-            listFileNames: () => run(() => [...disk.fileNames]),
+            listFileNames: () => runInProcess(() => [...disk.fileNames]),
             getUri: getMediaUri,
-            importFile: (_sourceUri, baseName) => run(() => storeFile(baseName)),
-            downloadFile: (request, baseName) => download(request).then(() => run(() => storeFile(baseName))),
+            importFile: (_sourceUri, baseName) => runInProcess(() => storeFile(baseName)),
+            downloadFile: (request, baseName) =>
+                requestFile(request).then(() => runInProcess(() => storeFile(baseName))),
             downloadTemporaryFile: (request) =>
-                download(request).then(() => `file:///cache${new URL(request.url).pathname}`),
+                requestFile(request).then(() => `file:///cache${new URL(request.url).pathname}`),
             deleteFile: (fileName) =>
-                run(() => {
+                runInProcess(() => {
                     disk.fileNames.delete(fileName);
                 }),
             clear: () =>
-                run(() => {
+                runInProcess(() => {
                     disk.fileNames.clear();
                 }),
             appendFile: (form, uri) =>
-                run(() => {
+                runInProcess(() => {
                     form.append('file', uri);
                 }),
         },

@@ -38,15 +38,15 @@ export function createTestPhone(server: MemoryServer): TestPhone {
     function startProcess(): DevAdapters {
         const ownProcess = Symbol('process');
         runningProcess = ownProcess;
-        const run: RunInProcess = async (operation) =>
+        const runInProcess: RunInProcess = async (operation) =>
             runningProcess === ownProcess ? operation() : new Promise<never>(() => undefined);
         const sendRequest: SendRequest = (request) =>
-            run(() => (phone.hasNetwork ? server.handleRequest(request) : null));
+            runInProcess(() => (phone.hasNetwork ? server.handleRequest(request) : null));
         // The app's client copies this default when it is created.
         axios.defaults.adapter = createAxiosAdapter(sendRequest);
 
         return {
-            ...createMemoryStorage(phone.disk, sendRequest, run),
+            ...createMemoryStorage(phone.disk, sendRequest, runInProcess),
             billing: phone.billing,
             notifications: phone.notifications,
             push: createFakePush({ register: jest.fn(() => jest.fn()), onEvent: () => jest.fn() }),

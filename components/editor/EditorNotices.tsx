@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { openCreation } from '@/components/creations/openCreation';
 import { Banner } from '@/components/feedback/Banner';
 import { ConflictBanner } from '@/components/sync/ConflictBanner';
-import { willUseFreeCreation } from '@/domain/account/tiers';
+import { isUncountedCopy } from '@/domain/account/tiers';
 import type { Creation, Profile } from '@/domain/records';
 import { useUser } from '@/hooks/account/useUser';
 import { useCreation } from '@/hooks/creations/useCreations';
@@ -19,8 +19,6 @@ export function EditorNotices({ creation, profile }: { creation: Creation; profi
     const { t } = useTranslation();
     const user = useUser();
     const { name } = profile;
-    const isUncountedCopy =
-        creation.status !== 'drafting' && user !== null && willUseFreeCreation(user, creation);
 
     return (
         <>
@@ -33,7 +31,7 @@ export function EditorNotices({ creation, profile }: { creation: Creation; profi
                 />
             )}
             {creation.conflictSourceId === null ? <ConflictBanner /> : <ConflictCopyBanner copy={creation} />}
-            {isUncountedCopy && (
+            {user && isUncountedCopy(user, creation) && (
                 <Banner tone="accent" icon={Sparkles} message={t('editor.notices.copyQuota')} />
             )}
             {creation.approvedContent && (

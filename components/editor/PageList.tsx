@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useReducedMotion, type AnimatedRef } from 'react-native-reanimated';
 
 import { ReorderableList } from '@/components/ui/ReorderableList';
-import { sortPages } from '@/domain/creations/pageEditing';
+import { reorderItems } from '@/domain/ordering';
 import type { Creation, Page, Profile } from '@/domain/records';
 import { useSavePages } from '@/hooks/creations/useSavePages';
 
@@ -34,7 +34,7 @@ export function PageList({ creation, profile, scrollViewRef }: PageListProps): R
 
     function handleReorder(orderedPages: Page[]): void {
         const pageIds = orderedPages.map(({ id }) => id);
-        savePages((pages) => sortPages(pages, pageIds));
+        savePages((pages) => reorderItems(pages, pageIds));
     }
 
     function revealAddedPage(): void {

@@ -5,13 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
-import { StackHeader } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useNavigateBack } from '@/components/shell/useNavigateBack';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { hasNarration } from '@/domain/account/tiers';
@@ -24,6 +21,7 @@ import { useProfile } from '@/hooks/profiles/useProfiles';
 import { useFirstSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 import { ContentViewer } from './ContentViewer';
+import { ViewerSkeleton } from './ViewerSkeleton';
 
 function ViewerActions({ creation: { id, profileId } }: { creation: Creation }): ReactElement {
     const { t } = useTranslation();
@@ -49,21 +47,6 @@ function ViewerActions({ creation: { id, profileId } }: { creation: Creation }):
                 </View>
             </Touchable>
         </View>
-    );
-}
-
-export function ViewerSkeleton(): ReactElement {
-    return (
-        <Screen>
-            <StackHeader dismissal="close" />
-            <ScreenColumn className="px-3 pt-6">
-                <Skeleton>
-                    <SkeletonBlock className="aspect-square w-full rounded-4xl" />
-                    <SkeletonBlock className="mx-2 h-7" />
-                    <SkeletonBlock className="mx-2 h-7 w-2/3" />
-                </Skeleton>
-            </ScreenColumn>
-        </Screen>
     );
 }
 

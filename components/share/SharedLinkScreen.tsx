@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ViewerSkeleton } from '@/components/player/ViewerScreen';
+import { ViewerSkeleton } from '@/components/player/ViewerSkeleton';
 import { StackHeader } from '@/components/shell/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { getErrorCode, type AppErrorCode } from '@/domain/errors';

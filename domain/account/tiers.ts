@@ -19,6 +19,11 @@ export function willUseFreeCreation(user: User, creation: Creation): boolean {
     return user.tier === 'free' && !creation.countsAgainstQuota;
 }
 
+/** True for a duplicate or conflict copy, whose first image request uses a free creation. */
+export function isUncountedCopy(user: User, creation: Creation): boolean {
+    return creation.status !== 'drafting' && willUseFreeCreation(user, creation);
+}
+
 export function canGenerateImages(user: User, creation: Creation): boolean {
     return !willUseFreeCreation(user, creation) || getFreeCreationsLeft(user) !== 0;
 }

@@ -10,20 +10,6 @@ export function updatePage(pages: PageEdit[], pageId: string, changes: Partial<P
     return pages.map((page) => (page.id === pageId ? { ...page, ...changes } : page));
 }
 
-export function movePage(pages: PageEdit[], pageId: string, targetIndex: number): PageEdit[] {
-    const movedPages = pages.filter(({ id }) => id === pageId);
-    const otherPages = pages.filter(({ id }) => id !== pageId);
-    return [...otherPages.slice(0, targetIndex), ...movedPages, ...otherPages.slice(targetIndex)];
-}
-
-/** Pages that are missing from `pageIds`, such as one that synced during a drag, are kept at the end. */
-export function sortPages(pages: PageEdit[], pageIds: string[]): PageEdit[] {
-    return [
-        ...pageIds.flatMap((pageId) => pages.filter(({ id }) => id === pageId)),
-        ...pages.filter(({ id }) => !pageIds.includes(id)),
-    ];
-}
-
 /** True when the setting needs `page.inferredOutfit` and `profile.defaultOutfit` would be drawn instead. */
 export function hasOutfitOffer(page: Page, { defaultOutfit }: Profile): boolean {
     return (

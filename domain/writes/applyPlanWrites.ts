@@ -1,6 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-
 import type { AccountData } from '@/domain/accountData';
+import { reorderItems } from '@/domain/ordering';
 import { deriveActivityStates, getPlanDayKey } from '@/domain/plan/planDays';
 import type { Activity, ActivityContent, PlanDay } from '@/domain/records';
 import type { Write } from '@/domain/writes/writeSchema';
@@ -45,12 +44,8 @@ function applyToActivities(activities: Activity[], write: PlanWrite): Activity[]
             return updateActivity(activities, write.activityId, { isSkipped: false, ...write.body });
         case 'setActivityChoice':
             return updateActivity(activities, write.activityId, write.body);
-        case 'reorderActivities': {
-            const { activityIds } = write.body;
-            return sortBy(activities, [
-                ({ id }) => (activityIds.includes(id) ? activityIds.indexOf(id) : activityIds.length),
-            ]);
-        }
+        case 'reorderActivities':
+            return reorderItems(activities, write.body.activityIds);
         case 'resetPlanDay':
             return activities.map((activity) => ({ ...activity, ...NO_PROGRESS }));
         case 'addActivities': {

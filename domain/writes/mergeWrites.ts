@@ -41,7 +41,7 @@ function getPageId(write: Write): string | null {
  * Decides what appending `write` to `queue` stores. It merges with an unsent save directly before it, or with
  * a failed save that it corrects, and it replaces a dropped request of the same kind.
  */
-export function planAppend(queue: QueuedWrite[], write: Write): Append {
+export function resolveAppend(queue: QueuedWrite[], write: Write): Append {
     const related = queue.filter((entry) => getTargetId(entry.write) === getTargetId(write));
     const previous = related.at(-1);
     const isCorrection = previous?.status === 'failed' && isContentSave(write);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
@@ -9,7 +8,7 @@ import type { ActivityContent, Creation } from '@/domain/records';
 
 import { API_URL } from './environment';
 import { expect, getButton } from './fixtures';
-import type { TestAccount } from './testAccount';
+import { buildCreationEdit, type TestAccount } from './testAccount';
 
 export const LONGEST_PAGE_TEXT = `${'I brush the top teeth and then the bottom teeth, slowly. '.repeat(5)}Then I am done.`;
 
@@ -32,22 +31,11 @@ export async function createLongTextRoutine(account: TestAccount, profileId: str
         type: 'routine',
         text: 'Brushing teeth',
     });
-    const editId = randomUUID();
-    await account.api.put(`/creations/${draft.id}`, {
-        editId,
-        baseEditId: draft.editId,
-        version: draft.version + 1,
-        updatedAt: new Date().toISOString(),
-        title: draft.title,
-        voiceId: null,
-        pages: draft.pages.map(({ id, sceneDescription }) => ({
-            id,
-            sceneDescription,
-            text: LONGEST_PAGE_TEXT,
-            outfitOverride: null,
-        })),
+    const edit = buildCreationEdit(draft, {
+        pages: draft.pages.map((page) => ({ ...page, text: LONGEST_PAGE_TEXT })),
     });
-    const approval = { editId, imageKeys: draft.pages.map(({ imageKey }) => imageKey) };
+    await account.api.put(`/creations/${draft.id}`, edit);
+    const approval = { editId: edit.editId, imageKeys: draft.pages.map(({ imageKey }) => imageKey) };
     return (await account.api.post<Creation>(`/creations/${draft.id}/approve`, approval)).data;
 }
 

@@ -1,16 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit/array';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 
-import { useIsPlayerModeActive } from '@/hooks/player/usePlayerMode';
-import { useProfiles, useSelectProfile } from '@/hooks/profiles/useProfiles';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useShowError } from '@/hooks/ui/useErrorMessage';
 import { usePersistedState, usePersistedStore } from '@/hooks/usePersistedStore';
 import { useAdapters } from '@/hooks/useServices';
 import { reminderStore } from '@/stores/reminderStore';
-
-import { useSession } from './useSession';
 
 interface ReminderSettings {
     /** True when a profile has reminders and the system does not allow them. */
@@ -51,24 +46,4 @@ export function useReminderSettings(): ReminderSettings {
             else store.setState(({ profileIds }) => ({ profileIds: without(profileIds, profileId) }));
         },
     };
-}
-
-/** Opens the plan of a pressed reminder. In Player mode, a reminder neither appears nor navigates. */
-export function useReminderDelivery(): void {
-    const { notifications } = useAdapters();
-    const isPlayerModeActive = useIsPlayerModeActive();
-    const isSignedIn = useSession().status === 'signed_in';
-    const selectProfile = useSelectProfile();
-
-    useEffect(() => {
-        return notifications.onReminderPress(({ profileId, date }) => {
-            if (isPlayerModeActive || !isSignedIn) return;
-            selectProfile(profileId);
-            router.navigate({ pathname: '/plan', params: { date } });
-        });
-    }, [notifications, isPlayerModeActive, isSignedIn, selectProfile]);
-
-    useEffect(() => {
-        notifications.setForegroundAlerts(!isPlayerModeActive);
-    }, [notifications, isPlayerModeActive]);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { canGenerateImages, getFreeCreationsLeft, willUseFreeCreation } from '@/domain/account/tiers';
+import { canGenerateImages, getFreeCreationsLeft, isUncountedCopy } from '@/domain/account/tiers';
 import { useEnsureAiConsent } from '@/hooks/account/useAiConsent';
 import { useOpenPaywall } from '@/hooks/billing/usePaywall';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
@@ -44,8 +44,8 @@ export function useImageRequests(creationId: string): ImageRequests {
             openPaywall({ reason: 'quota', onPurchased: () => void sendRequest().catch(showError) });
             return;
         }
-        const isUncountedCopy = creation.status !== 'drafting' && willUseFreeCreation(user, creation);
-        if (isUncountedCopy && !(await confirmQuotaUse(getFreeCreationsLeft(user) ?? 0))) return;
+        if (isUncountedCopy(user, creation) && !(await confirmQuotaUse(getFreeCreationsLeft(user) ?? 0)))
+            return;
         await sendRequest();
     }
 

@@ -8,7 +8,8 @@ import { formatDuration } from '@/components/format/formatDuration';
 import { ListRow } from '@/components/ui/ListRow';
 import { MoveButtons } from '@/components/ui/MoveButtons';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { movePage, PAGE_COUNT_RANGES } from '@/domain/creations/pageEditing';
+import { PAGE_COUNT_RANGES } from '@/domain/creations/pageEditing';
+import { moveItem } from '@/domain/ordering';
 import type { Creation, Page } from '@/domain/records';
 import { useSavePages } from '@/hooks/creations/useSavePages';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
@@ -41,7 +42,7 @@ export function PageActionsSheet({
 
     function handleMove(targetIndex: number): void {
         onClose();
-        savePages((pages) => movePage(pages, page.id, targetIndex));
+        savePages((pages) => moveItem(pages, page.id, targetIndex));
     }
 
     async function handleDelete(): Promise<void> {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { moveItem } from '@/domain/ordering';
 import type { Activity, ActivityContent, PlanDay } from '@/domain/records';
 import { usePlanActions } from '@/hooks/plan/usePlanDays';
 import { useConfirmation } from '@/hooks/ui/useConfirmation';
@@ -32,8 +33,7 @@ export function useActivityCommands(
         },
         moveActivity(targetIndex) {
             closeSheet();
-            const activityIds = planDay.activities.map(({ id }) => id).filter((id) => id !== activity.id);
-            activityIds.splice(targetIndex, 0, activity.id);
+            const activityIds = moveItem(planDay.activities, activity.id, targetIndex).map(({ id }) => id);
             actions.reorderActivities(planDay, activityIds).catch(showError);
         },
         markNotDone() {
