@@ -32,11 +32,10 @@ if (buildProfile === 'production' && !firebaseFiles) {
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
-    [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-    ],
 ];
+const firebaseBuildProperties = {
+    ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
+};
 
 const config: ExpoConfig = {
     name: 'Dayleaf',
@@ -91,6 +90,7 @@ const config: ExpoConfig = {
         ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission }],
         ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],
         ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-build-properties', firebaseFiles ? firebaseBuildProperties : {}],
         ...(firebaseFiles ? firebasePlugins : []),
     ],
     extra: {

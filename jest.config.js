@@ -48,6 +48,8 @@ const nativeConfig = {
 /** @type {import('jest').Config} */
 module.exports = {
     testTimeout: 120_000,
+    // Each project narrows this pattern.
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     projects: [
         {
             ...commonConfig,

@@ -55,7 +55,7 @@ describe('the Paywall', () => {
     it.each(['Continue', 'Close'])(
         'continues the interrupted action after a purchase and %s',
         async (label) => {
-            const app = await renderInterruptedGeneration();
+            await renderInterruptedGeneration();
             await pressButton('Subscribe to Standard');
             await screen.findByText('Welcome to Standard');
 

@@ -15,8 +15,13 @@ import { ContentPlayer } from './content/ContentPlayer';
 import { DayPlayer } from './day/DayPlayer';
 import { MyStoriesScreen } from './MyStoriesScreen';
 
+interface PlayerContentProps {
+    session: PlayerSession;
+    onReplay: () => void;
+}
+
 /** Shows the topmost layer of `session`: Break, My stories, an open activity, then what the creator started. */
-export function PlayerContent({ session }: { session: PlayerSession }): ReactElement {
+export function PlayerContent({ session, onReplay }: PlayerContentProps): ReactElement {
     const { t } = useTranslation();
     const { target, openActivity, myStories } = session;
     const { profileId } = target;
@@ -73,6 +78,7 @@ export function PlayerContent({ session }: { session: PlayerSession }): ReactEle
                 content={targetContent}
                 progressKey={getProgressKey(profileId, target.creationId)}
                 onFinishedChange={(isFinished) => recordRoutineCompletion(targetContent, isFinished)}
+                onReplay={onReplay}
             />
         );
     }

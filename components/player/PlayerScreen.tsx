@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
@@ -29,6 +29,8 @@ export function PlayerScreen(): ReactElement {
     const progressStore = usePersistedStore(playerProgressStore);
     const profile = useProfile(session?.target.profileId);
     const canPlayStoredAudio = hasNarration(useTier());
+    // `PlayerContent` keeps its content while it is mounted, and a replay must load a newer approval.
+    const [replayCount, setReplayCount] = useState(0);
     // Android rejects the deactivation once its activity has been destroyed.
     useKeepAwake('player-mode', { suppressDeactivateWarnings: true });
     useBlockAndroidBack();
@@ -45,7 +47,11 @@ export function PlayerScreen(): ReactElement {
                     <View className="flex-1">
                         <BreakButton />
                         <PlayerErrorBoundary session={session}>
-                            <PlayerContent session={session} />
+                            <PlayerContent
+                                key={replayCount}
+                                session={session}
+                                onReplay={() => setReplayCount(replayCount + 1)}
+                            />
                         </PlayerErrorBoundary>
                         <Gate />
                     </View>

@@ -18,6 +18,7 @@ interface ContentPlayerProps {
     returnAction?: PlayerAction;
     /** Called with true after the last page, and with false when that is undone. */
     onFinishedChange?: (isFinished: boolean) => void;
+    onReplay?: () => void;
 }
 
 /** Plays a story or a routine from its stored page to its completion screen. */
@@ -26,6 +27,7 @@ export function ContentPlayer({
     progressKey,
     returnAction,
     onFinishedChange,
+    onReplay,
 }: ContentPlayerProps): ReactElement {
     const { t } = useTranslation();
     const [progress, setProgress] = useProgress(progressKey);
@@ -43,11 +45,16 @@ export function ContentPlayer({
         onFinishedChange?.(isFinished);
     }
 
+    function replayContent(): void {
+        setProgress(INITIAL_PROGRESS);
+        onReplay?.();
+    }
+
     if (progress.isFinished || !currentPage) {
         const replayAction = {
             label: t(`player.${type}.again`),
             icon: Repeat,
-            onPress: () => setProgress(INITIAL_PROGRESS),
+            onPress: replayContent,
         };
         return (
             <ContentCompletion
