@@ -1,8 +1,8 @@
 import { cn } from 'heroui-native/utils';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getActivityPlaceholder } from '@/components/media/getActivityPlaceholder';
 import { MediaImage } from '@/components/media/MediaImage';
 import { getActivityLabel, isAwaitingChoice } from '@/domain/player/playerDay';
 import type { Activity } from '@/domain/records';
@@ -15,11 +15,11 @@ interface ActivityPictureProps {
 /** A choice shows all of its options until one is chosen. */
 export function ActivityPicture({ activity, className }: ActivityPictureProps): ReactElement {
     if (!isAwaitingChoice(activity)) {
-        const { imageKey } = getActivityLabel(activity);
+        const { imageKey, title } = getActivityLabel(activity);
         return (
             <MediaImage
                 mediaKey={imageKey}
-                placeholder={{ icon: Sun, tone: 'accent' }}
+                placeholder={getActivityPlaceholder(title)}
                 className={className}
             />
         );

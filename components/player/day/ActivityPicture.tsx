@@ -1,24 +1,26 @@
 import { cn } from 'heroui-native/utils';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { getActivityPlaceholder } from '@/components/media/getActivityPlaceholder';
 import { useThemeColor } from '@/components/ui/theme';
 
 import { PlaybackImage } from '../frame/PlaybackImage';
 
 interface ActivityPictureProps extends Pick<ComponentProps<typeof PlaybackImage>, 'placeholder'> {
+    title: string;
     imageKey: string | null;
     size: number;
     isCrossedOut?: boolean;
 }
 
 export function ActivityPicture({
+    title,
     imageKey,
     size,
     isCrossedOut = false,
-    placeholder = { icon: Sun, tone: 'accent' },
+    placeholder = getActivityPlaceholder(title),
 }: ActivityPictureProps): ReactElement {
     return (
         <View className="overflow-hidden rounded-2xl bg-surface" style={{ width: size, height: size }}>

@@ -5,7 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ const STATUS_APPEARANCES: Record<RowStatus, { icon: LucideIcon; tone: Tone }> = 
 };
 
 /** An activity other than the current one. A tap reads it aloud and changes nothing. */
-export function ActivityRow({ activity, status }: DayRow): ReactElement {
+export const ActivityRow = memo(function ActivityRow({ activity, status }: DayRow): ReactElement {
     const { t } = useTranslation();
     const speakText = useSpeakText();
     const pictureSize = ROW_PICTURE_SIZE * usePlayerLayout().deviceScale;
@@ -55,6 +55,7 @@ export function ActivityRow({ activity, status }: DayRow): ReactElement {
             <View className="flex-row items-center gap-1.5">
                 {replacedActivity && (
                     <ActivityPicture
+                        title={replacedActivity.title}
                         imageKey={replacedActivity.imageKey}
                         size={pictureSize * 0.75}
                         isCrossedOut
@@ -82,4 +83,4 @@ export function ActivityRow({ activity, status }: DayRow): ReactElement {
             <Icon icon={icon} color={tone} size={28} />
         </Touchable>
     );
-}
+});

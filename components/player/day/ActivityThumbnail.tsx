@@ -27,9 +27,11 @@ interface ActivityThumbnailProps {
 export function ActivityThumbnail({ activity, size, isCrossedOut }: ActivityThumbnailProps): ReactElement {
     const { choiceOptions, chosenOptionId } = activity;
     if (isCrossedOut || !isAwaitingChoice(activity)) {
+        const { title, imageKey } = getActivityLabel(activity);
         return (
             <ActivityPicture
-                imageKey={getActivityLabel(activity).imageKey}
+                title={title}
+                imageKey={imageKey}
                 size={size}
                 isCrossedOut={isCrossedOut}
                 placeholder={OPTION_PLACEHOLDERS[choiceOptions.findIndex(({ id }) => id === chosenOptionId)]}

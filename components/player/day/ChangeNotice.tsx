@@ -31,8 +31,14 @@ export function ChangeNotice({
             className="flex-row flex-wrap items-center gap-x-3 gap-y-2 self-stretch rounded-3xl bg-warning-soft p-2.5"
         >
             <View className="max-w-full flex-row flex-wrap items-center gap-1">
-                {removedActivities.map(({ imageKey }, index) => (
-                    <ActivityPicture key={index} imageKey={imageKey} size={pictureSize} isCrossedOut />
+                {removedActivities.map(({ title, imageKey }, index) => (
+                    <ActivityPicture
+                        key={index}
+                        title={title}
+                        imageKey={imageKey}
+                        size={pictureSize}
+                        isCrossedOut
+                    />
                 ))}
                 {currentActivity && <Icon icon={ArrowRight} color="warning" size={24} />}
                 {currentActivity && <ActivityThumbnail activity={currentActivity} size={pictureSize} />}

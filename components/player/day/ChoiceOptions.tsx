@@ -43,6 +43,7 @@ export function ChoiceOptions({ options, width, onChoose }: ChoiceOptionsProps):
                     style={{ padding: OPTION_PADDING }}
                 >
                     <ActivityPicture
+                        title={option.title}
                         imageKey={option.imageKey}
                         size={
                             isStacked ? STACKED_PICTURE_SIZE * deviceScale : optionWidth - 2 * OPTION_PADDING
