@@ -40,6 +40,15 @@ describe('a new chat', () => {
         ]);
     });
 
+    it('ignores a tap on an example directly after a draft has closed', async () => {
+        const app = await renderChat(buildDraftCreation());
+        await pressButton('New chat');
+
+        await pressButton('Going to the dentist');
+
+        expect(listSentMessages(app)).toEqual([]);
+    });
+
     it('starts from an example that names a person from the profile', async () => {
         const app = await renderChat(undefined, {
             worldItems: [buildWorldItem({ kind: 'person', label: 'Papa' })],

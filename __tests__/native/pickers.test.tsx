@@ -67,6 +67,15 @@ describe('the photo picker', () => {
         expect(screen.getByRole('button', { name: 'Change main photo' })).toBeOnTheScreen();
     });
 
+    it('disables its sources until the photo is ready', async () => {
+        arrangePickedPhoto();
+        picker.launchImageLibraryAsync.mockReturnValue(new Promise(() => undefined));
+
+        await selectPhotoSource('Choose from gallery');
+
+        expect(screen.getByRole('button', { name: 'Take a photo' })).toBeDisabled();
+    });
+
     it('offers its sources again after a cancellation', async () => {
         picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
         picker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });

@@ -80,6 +80,12 @@ describe('presentation', () => {
         expect(onClose).not.toHaveBeenCalled();
     });
 
+    it('takes no touches while it closes', () => {
+        screen.rerender(<NameSheet isOpen={false} />);
+
+        expect(screen.getByLabelText('Pet')).toHaveStyle({ pointerEvents: 'none' });
+    });
+
     it('reports a dismissal by the user', () => {
         emitModalEvent('change', 0);
 

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { Creation, Profile, RequestedType } from '@/domain/records';
 import { useChat } from '@/hooks/creations/useChat';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 
 import { ChatScrollView } from './ChatScrollView';
 import { ChatWelcome } from './ChatWelcome';
 import { Composer } from './composer/Composer';
 import { DroppedMessage } from './DroppedMessage';
 import { MessageList } from './MessageList';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function getExpectedInput(draft: Creation | null): 'need' | 'answer' | 'change' {
     if (!draft) return 'need';
@@ -22,6 +25,11 @@ export function Chat({ profile }: { profile: Profile }): ReactElement {
     const [selectedType, setSelectedType] = useState<RequestedType>('auto');
     const type = draft?.requestedType ?? selectedType;
     const lastItemKey = droppedMessage?.id ?? (draft && `${draft.messages.at(-1)?.id}:${draft.replyState}`);
+
+    // The examples take the position of Generate, whose second tap would start a chat.
+    const [hasRecentDraft, setHasRecentDraft] = useState(false);
+    if (draft && !hasRecentDraft) setHasRecentDraft(true);
+    useTimeout(() => setHasRecentDraft(false), hasRecentDraft && !draft ? DOUBLE_TAP_INTERVAL_MS : null);
 
     function sendText(
         text: string,
@@ -46,7 +54,11 @@ export function Chat({ profile }: { profile: Profile }): ReactElement {
                     isDisabled={draft !== null}
                 />
                 {!draft && !droppedMessage && (
-                    <ChatWelcome profile={profile} requestedType={type} onSend={sendText} />
+                    <ChatWelcome
+                        profile={profile}
+                        requestedType={type}
+                        onSend={(text, options) => !hasRecentDraft && sendText(text, options)}
+                    />
                 )}
                 {draft && <MessageList draft={draft} profile={profile} onSend={sendText} />}
                 {droppedMessage && <DroppedMessage request={droppedMessage} onSend={sendText} />}

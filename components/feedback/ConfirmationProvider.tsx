@@ -73,7 +73,13 @@ export function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProp
     return (
         <Dialog isOpen onOpenChange={() => onAnswer(false)}>
             <Dialog.Portal disableFullWindowOverlay>
-                <Dialog.Overlay tabIndex={-1} accessible={false} importantForAccessibility="no" />
+                {/* The second tap of a double tap lands on the overlay, so only the buttons answer. */}
+                <Dialog.Overlay
+                    isCloseOnPress={false}
+                    tabIndex={-1}
+                    accessible={false}
+                    importantForAccessibility="no"
+                />
                 <Dialog.Content
                     isSwipeable={false}
                     animation={CONTENT_ANIMATION}

@@ -7,6 +7,7 @@ import { PermissionBanner } from '@/components/feedback/PermissionBanner';
 import { FieldError } from '@/components/ui/FieldError';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
 import { AppError, type AppErrorCode } from '@/domain/errors';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 import { requestPermission } from '@/native/permissions';
@@ -24,10 +25,12 @@ export function MediaSourceList({ cameraLabel, pickFile, onPick }: MediaSourceLi
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
     const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+    const [pendingSource, setPendingSource] = useState<PhotoSource | null>(null);
     const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
 
     async function handleSelect(source: PhotoSource): Promise<void> {
         setErrorCode(null);
+        setPendingSource(source);
         try {
             const isGranted = await requestPermission(source);
             setDeniedSource(isGranted ? null : source);
@@ -36,6 +39,7 @@ export function MediaSourceList({ cameraLabel, pickFile, onPick }: MediaSourceLi
         } catch (error) {
             setErrorCode(error instanceof AppError ? error.code : 'unsupported_media');
         }
+        setPendingSource(null);
     }
 
     return (
@@ -47,12 +51,16 @@ export function MediaSourceList({ cameraLabel, pickFile, onPick }: MediaSourceLi
                     icon={Camera}
                     tone="accent"
                     title={cameraLabel}
+                    trailing={pendingSource === 'camera' && <Spinner />}
+                    isDisabled={pendingSource !== null}
                     onPress={() => handleSelect('camera')}
                 />
                 <ListRow
                     icon={Images}
                     tone="accent"
                     title={t('media.chooseFromGallery')}
+                    trailing={pendingSource === 'gallery' && <Spinner />}
+                    isDisabled={pendingSource !== null}
                     onPress={() => handleSelect('gallery')}
                 />
             </List>

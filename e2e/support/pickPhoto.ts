@@ -7,5 +7,5 @@ export async function pickPhoto(page: Page, filePath: string) {
     const fileChooser = page.waitForEvent('filechooser');
     await getButton(page, 'Choose from gallery').click();
     await (await fileChooser).setFiles(filePath);
-    await expect(getButton(page, 'Choose from gallery')).toBeHidden();
+    await expect(getButton(page, /^Choose from gallery/)).toBeHidden();
 }

@@ -76,6 +76,8 @@ export function Sheet({
                         paddingBottom: insets.bottom,
                         paddingLeft: insets.left,
                         paddingRight: insets.right,
+                        // A double tap would run an action again while the sheet closes.
+                        pointerEvents: isOpen ? 'auto' : 'none',
                     }}
                 >
                     <ScreenColumn className="gap-3 pb-4">
