@@ -161,6 +161,16 @@ describe('the action sheet', () => {
     });
 });
 
+describe('a creation that was edited after its approval', () => {
+    it('still opens in the Viewer', async () => {
+        await renderActions({ ...story, status: 'ready_for_review' });
+
+        await pressButton('Play the approved version');
+
+        expect(await screen.findByRole('button', { name: 'Start Player mode' })).toBeOnTheScreen();
+    });
+});
+
 describe('Duplicate', () => {
     it('opens the copy once it has synced', async () => {
         await renderActions(story);

@@ -67,6 +67,14 @@ export function CreationActionsSheet({
             />
             <SharingNotice creation={creation} isOffline={isOffline} hasPendingWrite={hasPendingWrite} />
             <List>
+                {creation.approvedContent && !isApproved && (
+                    <ListRow
+                        icon={Play}
+                        tone="accent"
+                        title={t('library.actions.playApproved')}
+                        onPress={() => closeAndRun(() => router.navigate(`/creations/${creation.id}`))}
+                    />
+                )}
                 {creation.approvedContent && (
                     <ListRow
                         icon={Share}

@@ -140,6 +140,7 @@ describe('POST /creations/:id/duplicate', () => {
         const copy = await duplicateCreation(user, story);
 
         expect(copy).toMatchObject({
+            title: `${story.title} (2)`,
             status: 'ready_for_review',
             approvedContent: null,
             pages: story.pages.map(({ id, text, imageKey }) => ({

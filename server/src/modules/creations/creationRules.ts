@@ -24,6 +24,14 @@ export function findPageCountError(type: CreationType, pageCount: number): strin
         : null;
 }
 
+/** Numbers `title`: "Haircut" becomes "Haircut (2)", and that becomes "Haircut (3)". */
+export function getDuplicateTitle(title: string): string {
+    const [, baseTitle = title, copyNumber = '1'] = /^(.+) \((\d{1,2})\)$/.exec(title) ?? [];
+    const suffix = ` (${Number(copyNumber) + 1})`;
+    const characters = Array.from(baseTitle).slice(0, limits.titleMaxLength - suffix.length);
+    return characters.join('').trimEnd() + suffix;
+}
+
 /** A change needs a new approval, and ends `generating` when it leaves no image outstanding. */
 export function getStatusAfterChange(status: Creation['status'], pageRows: PageRow[]): Creation['status'] {
     const isUnchanged =

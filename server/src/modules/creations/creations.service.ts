@@ -11,6 +11,7 @@ import { markLinkedPlanDaysChanged } from '../plans/planDayWrites.js';
 import { storeEdit } from './conflicts.js';
 import { copyCreation } from './copyCreation.js';
 import { findCreation, getOwnedCreation } from './creationRows.js';
+import { getDuplicateTitle } from './creationRules.js';
 import { loadCreation, loadCreations } from './creations.records.js';
 import type { Creation, SaveCreationRequest, SaveCreationResponse } from './creations.schemas.js';
 
@@ -73,7 +74,7 @@ export async function duplicateCreation(
         const source = await getOwnedCreation(tx, ownerId, creationId);
         await rejectDeletedRecord(write, 'creation', copyId);
         if (!(await findCreation(tx, ownerId, copyId))) {
-            await copyCreation(write, source, { id: copyId });
+            await copyCreation(write, source, { id: copyId, title: getDuplicateTitle(source.title) });
         }
         return loadCreation(tx, ownerId, copyId);
     });
