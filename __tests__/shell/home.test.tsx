@@ -162,14 +162,22 @@ describe('the connection banner', () => {
 });
 
 describe('a write that the server rejected', () => {
-    async function renderFailedWriteSheet(): Promise<TestApp> {
+    async function renderFailedWriteSheet(
+        failure = { status: 400, code: 'validation_failed' },
+    ): Promise<TestApp> {
         const app = await renderUnsentWrite();
         app.server.setOutage(null);
-        app.server.failNextRequest('PUT /profiles/{id}', { status: 400, code: 'validation_failed' });
+        app.server.failNextRequest('PUT /profiles/{id}', failure);
         await app.setOnline(true);
         await pressButton('Review');
         return app;
     }
+
+    it('has no Retry when its record is deleted', async () => {
+        await renderFailedWriteSheet({ status: 410, code: 'record_deleted' });
+
+        expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+    });
 
     it('is listed with the reason', async () => {
         await renderFailedWriteSheet();

@@ -12,7 +12,7 @@ import { getWriteSubject } from '@/domain/writes/writeSubject';
 import { useFailedWrites } from '@/hooks/sync/useWriteQueue';
 import { useErrorMessage } from '@/hooks/ui/useErrorMessage';
 
-/** Lists the queued writes that the server rejected, each with Retry and Discard. */
+/** Lists the queued writes that the server rejected, with Discard and, unless the record is deleted, Retry. */
 export function FailedWritesBanner(): ReactElement {
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
@@ -43,13 +43,15 @@ export function FailedWritesBanner(): ReactElement {
                             </Text>
                             <Text variant="secondary">{getErrorMessage(errorCode)}</Text>
                             <View className="flex-row gap-3 pt-2">
-                                <Button
-                                    variant="secondary"
-                                    size="small"
-                                    label={t('common.retry')}
-                                    onPress={retry}
-                                    className="flex-1"
-                                />
+                                {errorCode !== 'record_deleted' && (
+                                    <Button
+                                        variant="secondary"
+                                        size="small"
+                                        label={t('common.retry')}
+                                        onPress={retry}
+                                        className="flex-1"
+                                    />
+                                )}
                                 <Button
                                     variant="danger"
                                     size="small"
