@@ -35,6 +35,14 @@ describe('fake assistant', () => {
         expect(reply.pages.map(({ text }) => text).join(' ')).toContain('the smell of the gloves');
     });
 
+    it('uses only the first clause of an answer', () => {
+        const question = createReply(['dentist'], { allowedReplyKinds: ['question'] });
+
+        const reply = createReply(['dentist', question.message, 'the light and he does not like the chair']);
+
+        expect(reply.pages.map(({ text }) => text).join(' ')).toContain('hard: the light.');
+    });
+
     it('resolves "my dog" to the label in the text and the scene', () => {
         const reply = createReply(['first day at new school with my dog']);
 

@@ -1,4 +1,4 @@
-const MAX_PHRASE_WORD_COUNT = 10;
+const MAX_PHRASE_WORD_COUNT = 14;
 const MAX_PHRASE_LENGTH = 80;
 
 /** Matches "Please write a story about", "Leo is afraid of" and similar words before the subject. */
@@ -31,12 +31,13 @@ export function convertToPhrase(text: string, properNames: string[]): string {
         : phrase.replace(/^(?:A\b|\p{Lu}(?=\p{Ll}))/u, (letter) => letter.toLowerCase());
 }
 
+export function removeSecondClause(text: string): string {
+    return text.replace(SECOND_CLAUSE_PATTERN, '');
+}
+
 export function extractSubject(request: string, properNames: string[]): string {
     return convertToPhrase(
-        request
-            .replace(/(?<=\S):\s.*/s, '')
-            .replace(REQUEST_PREFIX_PATTERN, '')
-            .replace(SECOND_CLAUSE_PATTERN, ''),
+        removeSecondClause(request.replace(/(?<=\S):\s.*/s, '').replace(REQUEST_PREFIX_PATTERN, '')),
         properNames,
     );
 }

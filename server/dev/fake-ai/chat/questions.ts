@@ -1,6 +1,6 @@
 import type { AssistantInput } from '../../../src/integrations/ai/prompts/assistant.prompt.js';
 import type { ChatContext } from './context.js';
-import { convertToPhrase } from './phrases.js';
+import { convertToPhrase, removeSecondClause } from './phrases.js';
 
 const NON_ANSWER_PATTERN = /^(?:no|none|nothing|nobody|not sure|i don.t know|skip)\b|\bdraft it\b/i;
 
@@ -66,7 +66,7 @@ export function collectAnswers(input: AssistantInput, context: ChatContext): Ans
             (_, index) => input.conversation[index - 1]?.text === question.text,
         );
         if (answer?.role === 'user' && !NON_ANSWER_PATTERN.test(answer.text)) {
-            answers[question.id] = convertToPhrase(answer.text, context.properNames);
+            answers[question.id] = convertToPhrase(removeSecondClause(answer.text), context.properNames);
         }
     }
     return answers;
