@@ -48,7 +48,7 @@ export function TierSelection({ user, reason, suggestedTier }: TierSelectionProp
                     />
                 }
             />
-            <ScreenScrollView className="pb-2 short:gap-2 tablet:justify-center">
+            <ScreenScrollView className="pb-2 tablet:justify-center">
                 <PaywallIntro reason={reason} />
                 <View
                     role="radiogroup"

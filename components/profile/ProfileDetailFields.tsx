@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 
@@ -8,6 +8,8 @@ import type { ProfileForm } from './profileFormSchema';
 
 export function ProfileDetailFields({ form: { control, setFocus } }: { form: ProfileForm }): ReactElement {
     const { t } = useTranslation();
+    // With enlarged text, one label would wrap and misalign the two fields, so each gets a row.
+    const pairedFieldClassName = useWindowDimensions().fontScale > 1.1 ? 'w-full' : 'grow basis-36';
     return (
         <View className="gap-3">
             <FormTextField
@@ -33,7 +35,7 @@ export function ProfileDetailFields({ form: { control, setFocus } }: { form: Pro
                     returnKeyType="next"
                     submitBehavior="submit"
                     onSubmitEditing={() => setFocus('birthYear')}
-                    className="grow basis-36"
+                    className={pairedFieldClassName}
                 />
                 <FormTextField
                     control={control}
@@ -43,7 +45,7 @@ export function ProfileDetailFields({ form: { control, setFocus } }: { form: Pro
                     returnKeyType="next"
                     submitBehavior="submit"
                     onSubmitEditing={() => setFocus('defaultOutfit')}
-                    className="grow basis-36"
+                    className={pairedFieldClassName}
                 />
             </View>
             <FormTextField

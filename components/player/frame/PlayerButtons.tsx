@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { createTapDebounce } from '@/domain/player/tapDebounce';
-import type { NarrationControl } from '@/hooks/player/useNarration';
+import { useIsUtterancePlaying, type NarrationControl } from '@/hooks/player/useNarration';
 import { usePlayback } from '@/hooks/player/usePlayback';
 
 const SHORT_LABEL_LENGTH = 6;
@@ -115,19 +115,20 @@ export function UndoButton({ onPress }: { onPress?: () => void }): ReactElement 
 }
 
 export function ListenButton({
-    isPlaying,
+    utteranceId,
     toggleNarration,
     className,
 }: NarrationControl & { className?: string }): ReactElement {
+    const isPlaying = useIsUtterancePlaying(utteranceId);
     const { t } = useTranslation();
     return (
         <IconButton
             icon={isPlaying ? VolumeX : Volume2}
-            color={isPlaying ? 'accent-foreground' : 'accent'}
+            color="accent"
             iconSize={32}
             accessibilityLabel={t(isPlaying ? 'player.stopListening' : 'player.listen')}
             onPress={toggleNarration}
-            className={cn('size-16', isPlaying ? 'bg-accent' : 'bg-accent-soft', className)}
+            className={cn('size-16 bg-accent-soft', isPlaying && 'border-3 border-accent', className)}
         />
     );
 }
