@@ -7,7 +7,7 @@ import { usePlayback, usePlaybackUri, type Playback } from '@/hooks/player/usePl
 import type { Utterance } from '@/native/narrator';
 
 export interface NarrationControl {
-    isPlaying: boolean;
+    utteranceId: string;
     toggleNarration: () => void;
 }
 
@@ -38,12 +38,16 @@ export function useSpeakText(): (text: string) => void {
     return (text) => playback.narrator.play(createUtterance(playback, { id: text, text }));
 }
 
+/** Separate from `useNarration`, so that the start and the end of a narration do not render its screen. */
+export function useIsUtterancePlaying(utteranceId: string): boolean {
+    return useStore(usePlayback().narrator.store, (state) => hasUtterance(state, utteranceId));
+}
+
 /** Narrates what the calling screen shows, automatically or on tap, and stops when that changes. */
 export function useNarration(options: NarrationOptions): NarrationControl {
     const playback = usePlayback();
     const { narrator, settings } = playback;
     const { id, isTapOnly = false } = options;
-    const isPlaying = useStore(narrator.store, (state) => hasUtterance(state, id));
 
     const startAutomaticNarration = useEffectEvent(() => {
         // It is queued so that it never interrupts the person's own words, such as "I'm ready".
@@ -59,9 +63,11 @@ export function useNarration(options: NarrationOptions): NarrationControl {
     }, [narrator, id]);
 
     return {
-        isPlaying,
+        utteranceId: id,
         toggleNarration: () =>
-            isPlaying ? narrator.stop() : narrator.play(createUtterance(playback, options)),
+            hasUtterance(narrator.store.getState(), id)
+                ? narrator.stop()
+                : narrator.play(createUtterance(playback, options)),
     };
 }
 

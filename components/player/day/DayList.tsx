@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { Fragment, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { DayRow, PlayerDay } from '@/domain/player/playerDay';
@@ -45,20 +45,18 @@ export function DayList({ day, children }: PropsWithChildren<{ day: PlayerDay }>
                 </View>
             )}
             <View style={{ width: columnWidth, marginBottom: isLandscape ? FOOTER_HEIGHT : 0 }}>
-                <ScrollView
-                    ref={scrollViewRef}
-                    alwaysBounceVertical={false}
-                    contentContainerClassName="gap-2.5 px-3"
-                >
-                    {day.earlierRows.map(renderRow)}
+                <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} contentContainerClassName="px-3">
+                    {day.earlierRows.length > 0 && (
+                        <View className="gap-2.5 pb-2.5">{day.earlierRows.map(renderRow)}</View>
+                    )}
+                    {/* A new key repeats the scroll. It is on an empty view so that the rows stay mounted. */}
                     <View
                         key={`${day.currentActivity?.id}/${day.earlierRows.length}`}
                         onLayout={scrollToCurrentActivity}
-                        className="gap-2.5"
-                        style={{ minHeight: listHeight - topOffset }}
-                    >
+                    />
+                    <View className="gap-2.5" style={{ minHeight: listHeight - topOffset }}>
                         <ChangeNotice day={day} />
-                        {!isLandscape && children}
+                        {!isLandscape && <Fragment key={day.currentActivity?.id}>{children}</Fragment>}
                         {day.laterRows.map(renderRow)}
                     </View>
                 </ScrollView>
