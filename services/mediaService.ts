@@ -46,9 +46,10 @@ export function createMediaService({
     const downloadsByBaseName = new Map<string, Promise<void>>();
     const retainedGroups = new Set<MediaRef[]>();
 
+    /** Changes the map in place, because a copy per file makes a first download of thousands quadratic. */
     function indexFile(baseName: string, fileName: string): void {
         stores.media.setState(({ fileNames }) => ({
-            fileNames: new Map(fileNames).set(baseName, fileName),
+            fileNames: fileNames.set(baseName, fileName),
             isStorageFull: false,
         }));
     }

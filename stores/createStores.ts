@@ -23,6 +23,8 @@ interface ConnectionState {
 }
 
 interface MediaState extends MediaIndex {
+    /** Keeps its identity when a file is added, so select its values and never the map itself. */
+    fileNames: Map<string, string>;
     /** True when the last download failed for lack of disk space. */
     isStorageFull: boolean;
 }
