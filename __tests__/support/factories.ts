@@ -209,7 +209,7 @@ export function buildApprovedCreation({
     return { ...creation, approvedContent: { title: creation.title, pages: approvedPages } };
 }
 
-export function buildActivity(overrides: Partial<Activity> = {}): Activity {
+function buildActivity(overrides: Partial<Activity> = {}): Activity {
     return {
         id: randomUUID(),
         order: 0,

@@ -32,7 +32,7 @@ export function listDates(firstDate: string, dayCount: number): string[] {
 }
 
 /** Returns the first date of the week that contains `date` and starts on `firstWeekday` (0 for Sunday). */
-export function getWeekStart(date: string, firstWeekday: number): string {
+function getWeekStart(date: string, firstWeekday: number): string {
     const indexInWeek = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
     return shiftDate(date, -indexInWeek);
 }

@@ -5,6 +5,8 @@ import type { getMockContext } from 'expo-router/testing-library';
 
 import { nativeAudio } from '@/__tests__/support/nativeAudio';
 
+import type { BottomSheetModal } from './BottomSheetModal';
+
 // A busy CI machine can take seconds to render a screen for the first time.
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -37,7 +39,8 @@ jest.mock('@react-native-community/netinfo', () =>
 
 jest.mock('@gorhom/bottom-sheet', () => ({
     ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-    ...jest.requireActual<object>('./BottomSheetModal'),
+    BottomSheetModal: jest.requireActual<{ BottomSheetModal: typeof BottomSheetModal }>('./BottomSheetModal')
+        .BottomSheetModal,
 }));
 
 // Dragging needs measured layouts and the UI thread, so only end-to-end tests cover it.
