@@ -32,7 +32,8 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
                     accessible
                     role={isAlert ? 'alert' : undefined}
                     aria-live="polite"
-                    className="shrink grow basis-48"
+                    // With `shrink`, Yoga would ignore the basis and never wrap.
+                    className="max-w-full grow basis-48"
                 >
                     {title ? <Text className={cn('font-medium text-sm', text)}>{title}</Text> : null}
                     {message ? (

@@ -43,7 +43,7 @@ export function ChangeNotice({
                 {currentActivity && <Icon icon={ArrowRight} color="warning" size={24} />}
                 {currentActivity && <ActivityThumbnail activity={currentActivity} size={pictureSize} />}
             </View>
-            <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * textScale }}>
+            <View className="max-w-full grow" style={{ flexBasis: MIN_TEXT_WIDTH * textScale }}>
                 <PlayerText variant="label" className="text-warning">
                     {t('player.day.change')}
                 </PlayerText>
