@@ -52,6 +52,7 @@ describe('fake assistant', () => {
 
     it.each([
         ["Leo is nervous about his cousin's visit.", "My cousin's visit"],
+        ['first day at the zoo', 'First day at the zoo'],
         ['We are moving house next month', 'Moving house next month'],
         ['Leo has a piano lesson and hates waiting', 'A piano lesson'],
     ])('titles the unknown need "%s" from its own words', (request, expectedTitle) => {

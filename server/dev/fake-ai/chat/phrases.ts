@@ -6,6 +6,8 @@ const REQUEST_PREFIX_PATTERN =
     /^.*?\b(?:about|(?:routine|story|steps|prepare|ready) for|help\b.*? with|help(?= \w+ing\b)|(?:afraid|scared) of|struggles with|ha(?:s|ve)(?= an? )|hates|(?:is|are|am)(?= \w+ing\b))\s+/i;
 const SENTENCE_END_PATTERN = /(?<!\b(?:Dr|Mr|Mrs|Ms|St))[.!?]+(?:\s|$)|\n/;
 const SECOND_CLAUSE_PATTERN = /,? (?:but|because|and (?:he|she|they|it|we|I|is|gets|hates))\b.*/is;
+/** Matches a phrase that starts with a determiner or a gerund, or has at most two words. */
+const NOUN_PHRASE_PATTERN = /^(?:(?:an?|the|my|our|\w+ing) |\S+(?: \S+)?$)/i;
 const CLAUSE_PATTERN =
     /\b(?:he|she|they|we|I|it|is|are|was|has|have|will|can|does|\w+n['’]t|needs|wants|gets|keeps)\b/i;
 const ENGLISH_WORD_PATTERN =
@@ -49,7 +51,7 @@ export function isEnglishDescription(request: string): boolean {
 
 /** True when `phrase` can follow "This story is about". */
 export function isNounPhrase(phrase: string): boolean {
-    return ENGLISH_WORD_PATTERN.test(phrase) && !CLAUSE_PATTERN.test(phrase);
+    return NOUN_PHRASE_PATTERN.test(phrase) && !CLAUSE_PATTERN.test(phrase);
 }
 
 /** Returns the steps of a request such as "Feeding the cat: get the bowl, add food, put it down". */
