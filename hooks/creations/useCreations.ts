@@ -8,12 +8,13 @@ import type { CreationActions } from '@/services/actions/creationActions';
 
 /** Returns the creations of one profile, or of all when `profileId` is omitted, last edited first. */
 export function useCreations(profileId?: string): Creation[] {
-    const creations = useAccountData((data) =>
-        Object.values(data.creations).filter(
+    const creationsById = useAccountData((data) => data.creations);
+    return useMemo(() => {
+        const creations = Object.values(creationsById).filter(
             (creation) => profileId === undefined || creation.profileId === profileId,
-        ),
-    );
-    return useMemo(() => orderBy(creations, ['updatedAt', 'id'], ['desc']), [creations]);
+        );
+        return orderBy(creations, ['updatedAt', 'id'], ['desc']);
+    }, [creationsById, profileId]);
 }
 
 export function useCreation(creationId: string | null | undefined): Creation | null {
