@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { captureMainScreen, captureScreen } from './captureScreen';
 import { API_URL } from '../support/environment';
 import { expect, getButton, test } from '../support/fixtures';
-import { captureMainScreen, captureScreen } from './captureScreen';
 
 test('captures the path from Welcome to an empty Home', async ({ page }) => {
     await page.goto('/');

@@ -43,7 +43,8 @@ export function Sheet({
 }: SheetProps & SheetContentProps): ReactElement {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+    const { width, height } = useWindowDimensions();
+    const safeWidth = width - insets.left - insets.right;
     const presentationProps = useSheetPresentation(isOpen, onClose);
 
     return (
@@ -55,7 +56,10 @@ export function Sheet({
             accessibilityLabel={null}
             stackBehavior="push"
             style={{ marginHorizontal: Math.max(0, (safeWidth - MAX_CONTENT_WIDTH) / 2) }}
-            topInset={insets.top + 12}
+            topInset={insets.top + 8}
+            // After a rotation the library ignores a move to position 0, which would leave a
+            // full-height sheet off the screen. This keeps the position above 0.
+            maxDynamicContentSize={height - insets.top - 12}
             keyboardBehavior="interactive"
             keyboardBlurBehavior="restore"
             // An edge-to-edge window is not resized for the keyboard, whatever its manifest says.
