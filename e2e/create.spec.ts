@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { injectImageFaults } from './support/aiFaults';
+import { dragRow } from './support/dragRow';
 import { expect, getButton, signIn, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 
@@ -96,13 +97,8 @@ test('saves the page order after a drag', async ({ page, account }) => {
     const creation = await account.createGeneratedCreation((await account.createProfile()).id);
     await signIn(page, account);
     await getButton(page, /At the dentist/).click();
-    const handles = page.getByTestId('drag-handle');
-    await handles.nth(1).hover();
-    const target = await handles.nth(0).evaluate((handle) => handle.getBoundingClientRect().toJSON());
 
-    await page.mouse.down();
-    await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
-    await page.mouse.up();
+    await dragRow(page, 1, 0);
 
     await expect
         .poll(async () => (await account.fetchAccountData()).creations[0]?.pages[0]?.id)

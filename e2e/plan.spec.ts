@@ -1,9 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
 import { nextMonday } from 'date-fns/nextMonday';
 
 import { listDates } from '@/domain/plan/planDates';
 import { toPlanDate } from '@/domain/plan/planDays';
 
+import { dragRow } from './support/dragRow';
 import { expect, getButton, signIn, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 
@@ -17,21 +17,6 @@ async function fetchTitlesByDate(account: TestAccount) {
     );
 }
 
-async function getTop(locator: Locator) {
-    return locator.evaluate((element) => element.getBoundingClientRect().top);
-}
-
-/** Moves in small steps, because the list ignores a pointer that jumps before the drag has begun. */
-async function dragVertically(page: Page, handle: Locator, distance: number) {
-    const { x, y, width, height } = await handle.evaluate((element) => element.getBoundingClientRect());
-    await handle.hover();
-    await page.mouse.down();
-    await page.mouse.move(x + width / 2, y + height / 2 + distance, {
-        steps: Math.round(Math.abs(distance)),
-    });
-    await page.mouse.up();
-}
-
 test.beforeEach(async ({ page, account }) => {
     const profile = await account.createProfile();
     for (const title of TITLES) await account.createActivity({ profileId: profile.id, date: MONDAY, title });
@@ -40,10 +25,7 @@ test.beforeEach(async ({ page, account }) => {
 });
 
 test('dragging an activity reorders the day', async ({ page, account }) => {
-    const distance =
-        (await getTop(getButton(page, /^Swimming/))) - (await getTop(getButton(page, /^Breakfast/)));
-
-    await dragVertically(page, page.getByTestId('drag-handle').first(), distance);
+    await dragRow(page, 0, 2);
 
     await expect
         .poll(() => fetchTitlesByDate(account))
