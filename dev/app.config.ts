@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import { getConfig, type ExpoConfig } from 'expo/config';
 
-const { exp: productionConfig } = getConfig(path.dirname(__dirname), { isPublicConfig: true });
+const repositoryRoot = path.dirname(__dirname);
+const { exp: productionConfig } = getConfig(repositoryRoot, { isPublicConfig: true });
 
 const config: ExpoConfig = {
     ...productionConfig,
@@ -13,7 +14,7 @@ const config: ExpoConfig = {
     // The other native settings hold paths that are relative to the repository root.
     ios: { bundleIdentifier: productionConfig.ios?.bundleIdentifier },
     android: { package: productionConfig.android?.package },
-    web: { output: 'single', favicon: '../assets/favicon.png' },
+    web: { output: 'single', favicon: path.join(repositoryRoot, 'assets/favicon.png') },
 };
 
 export default config;
