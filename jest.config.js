@@ -47,6 +47,8 @@ const nativeConfig = {
 
 /** @type {import('jest').Config} */
 module.exports = {
+    // The default is one worker on a 2-core machine.
+    maxWorkers: 2,
     testTimeout: 120_000,
     // Each project narrows this pattern.
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
