@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import { TYPE_APPEARANCES } from '@/components/creations/creationAppearance';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Creation } from '@/domain/records';
 import { useCreations } from '@/hooks/creations/useCreations';
 import { usePlayableContent } from '@/hooks/player/usePlayableContent';
-import { usePlayback } from '@/hooks/player/usePlayback';
 import { usePlayerSessionActions } from '@/hooks/player/usePlayerSession';
 
+import { DebouncedTouchable } from './frame/DebouncedTouchable';
 import { MessageLayout } from './frame/MessageLayout';
 import { PlaybackImage } from './frame/PlaybackImage';
 import { MainButton } from './frame/PlayerButtons';
@@ -29,17 +28,14 @@ const MAX_COLUMN_COUNT = 3;
 const TILE_PADDING = 8;
 
 function StoryTile({ creation, width }: { creation: Creation; width: number }): ReactElement {
-    const { registerTap } = usePlayback();
     const { openStory } = usePlayerSessionActions();
     const content = usePlayableContent(creation.id);
     const { isLandscape } = usePlayerLayout();
     // In landscape, a title below its picture would be cut off by the footer.
     const pictureSize = (isLandscape ? width / 2 : width) - 2 * TILE_PADDING;
     return (
-        <Touchable
-            onPress={() => {
-                if (registerTap()) openStory(creation.id);
-            }}
+        <DebouncedTouchable
+            onPress={() => openStory(creation.id)}
             className={cn('rounded-3xl bg-surface shadow-surface', isLandscape && 'flex-row items-center')}
             style={{ width, padding: TILE_PADDING, marginLeft: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN }}
         >
@@ -56,7 +52,7 @@ function StoryTile({ creation, width }: { creation: Creation; width: number }): 
             >
                 {content?.title}
             </PlayerText>
-        </Touchable>
+        </DebouncedTouchable>
     );
 }
 

@@ -10,10 +10,10 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TONE_CLASS_NAMES, type Tone } from '@/components/ui/theme';
-import { Touchable } from '@/components/ui/Touchable';
 import { createTapDebounce } from '@/domain/player/tapDebounce';
 import { useIsUtterancePlaying, type NarrationControl } from '@/hooks/player/useNarration';
-import { usePlayback } from '@/hooks/player/usePlayback';
+
+import { DebouncedTouchable } from './DebouncedTouchable';
 
 const SHORT_LABEL_LENGTH = 6;
 
@@ -33,17 +33,14 @@ export interface MainButtonProps extends PlayerAction {
     variant?: keyof typeof MAIN_BUTTON_VARIANTS;
 }
 
-/** The footer's large button. It ignores repeated taps, also those that began on the previous screen. */
+/** The footer's large button. */
 export function MainButton({ label, icon, onPress, variant = 'accent' }: MainButtonProps): ReactElement {
-    const { registerTap } = usePlayback();
     const { background, text, color } = MAIN_BUTTON_VARIANTS[variant];
     const isShort = label.length <= SHORT_LABEL_LENGTH;
     return (
-        <Touchable
+        <DebouncedTouchable
             aria-label={label}
-            onPress={() => {
-                if (registerTap()) onPress();
-            }}
+            onPress={onPress}
             className={cn(
                 'h-22 flex-1 flex-row items-center justify-center gap-2.5 rounded-4xl px-3',
                 background,
@@ -57,7 +54,7 @@ export function MainButton({ label, icon, onPress, variant = 'accent' }: MainBut
             >
                 {label}
             </Text>
-        </Touchable>
+        </DebouncedTouchable>
     );
 }
 
@@ -74,14 +71,11 @@ export function SecondaryButton({
     tone,
     isTile = false,
 }: SecondaryButtonProps): ReactElement {
-    const { registerTap } = usePlayback();
     const { background, text } = TONE_CLASS_NAMES[tone];
     return (
-        <Touchable
+        <DebouncedTouchable
             aria-label={label}
-            onPress={() => {
-                if (registerTap()) onPress();
-            }}
+            onPress={onPress}
             className={cn(
                 'items-center justify-center rounded-3xl',
                 isTile ? 'grow basis-32 gap-1 px-2 py-4' : 'min-h-16 flex-row gap-2.5 px-6 py-2',
@@ -90,7 +84,7 @@ export function SecondaryButton({
         >
             <Icon icon={icon} color={tone} size={isTile ? 56 : 28} />
             <Text className={cn('shrink text-center font-semibold text-xl', text)}>{label}</Text>
-        </Touchable>
+        </DebouncedTouchable>
     );
 }
 
